@@ -1,0 +1,74 @@
+import { z } from "zod";
+import { nameSchema } from "./text";
+import { isoTimeSchema } from "./time";
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, "must be at most 254 characters")
+  .regex(/^[^\s\p{Cc}@<>(),;:"]+@([\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u, {
+    error: "must be an e-mail address",
+  });
+
+// Keyboards differ in how they compose accents, and the password must match on each.
+const typedPassword = z.string().normalize("NFKC").max(256, "must be at most 256 characters");
+const newPassword = typedPassword.min(8, "must be at least 8 characters");
+const knownPassword = typedPassword.min(1, "must not be empty");
+const displayNameSchema = nameSchema(60);
+
+export const distanceUnitSchema = z.enum(["km", "mi"]);
+export type DistanceUnit = z.infer<typeof distanceUnitSchema>;
+
+export const languageSchema = z.enum(["en", "de"]);
+export type Language = z.infer<typeof languageSchema>;
+
+export const alertTypeSchema = z.enum(["collision", "fall", "low_battery", "theft_motion"]);
+export type AlertType = z.infer<typeof alertTypeSchema>;
+
+export const userSchema = z
+  .object({
+    id: z.string(),
+    email: z.string(),
+    displayName: z.string(),
+    pushTokens: z.array(z.string()),
+    unit: distanceUnitSchema,
+    language: languageSchema.describe("For mail and the vehicle's display"),
+    mutedAlerts: z.array(alertTypeSchema).describe("Recorded, but not notified or mailed"),
+    createdAt: isoTimeSchema,
+  })
+  .meta({ id: "User" });
+export type User = z.infer<typeof userSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const signInSchema = z.object({ email: emailSchema, password: knownPassword });
+export type SignIn = z.infer<typeof signInSchema>;
+
+export const signUpSchema = z.object({
+  email: emailSchema,
+  password: newPassword,
+  displayName: z.union([displayNameSchema, z.string().trim().length(0)]).nullish(),
+  language: languageSchema.optional(),
+});
+export type SignUp = z.infer<typeof signUpSchema>;
+
+export const resetRequestSchema = z.object({ email: emailSchema });
+export const resetConfirmSchema = z.object({
+  token: z.string().trim().max(100),
+  password: newPassword,
+});
+
+export const userChangesSchema = z
+  .object({
+    displayName: displayNameSchema,
+    unit: distanceUnitSchema,
+    language: languageSchema,
+    mutedAlerts: z.array(alertTypeSchema).max(alertTypeSchema.options.length),
+    pushTokens: z.array(nameSchema(200)).max(20),
+  })
+  .partial();
+export type UserChanges = z.infer<typeof userChangesSchema>;
+
+export const deleteAccountSchema = z.object({ password: knownPassword });

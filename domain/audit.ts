@@ -1,0 +1,38 @@
+import { z } from "zod";
+import { commandTypeSchema } from "./commands";
+import { DAY, isoTimeSchema } from "./time";
+
+/** A year, also when it holds a leap day. */
+export const AUDIT_KEPT_MS = 366 * DAY;
+
+export const auditEntrySchema = z
+  .object({
+    id: z.string(),
+    vehicleId: z.string(),
+    actorId: z.string(),
+    actorName: z.string().nullable().describe("Null once the account is deleted"),
+    action: z.enum([
+      ...commandTypeSchema.options,
+      "paired",
+      "unpaired",
+      "pass_created",
+      "pass_changed",
+      "pass_accepted",
+      "pass_declined",
+      "pass_revoked",
+    ]),
+    commandId: z.string().nullable(),
+    result: z.enum([
+      "pending",
+      "succeeded",
+      "failed",
+      "timeout",
+      "refused",
+      "succeeded_late",
+      "failed_late",
+    ]),
+    detail: z.string().nullable().describe("A refusal's code, the unit's reason, or the invitee"),
+    at: isoTimeSchema,
+  })
+  .meta({ id: "AuditEntry" });
+export type AuditEntry = z.infer<typeof auditEntrySchema>;

@@ -1,0 +1,10 @@
+import { z } from "zod";
+
+/** One page of a list. `nextCursor` is null on the last. */
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export const pageSchema = <Item>(item: z.ZodType<Item>): z.ZodType<Page<Item>> =>
+  z.object({ items: z.array(item), nextCursor: z.string().nullable() });

@@ -1,0 +1,85 @@
+import { z } from "zod";
+import { commandTypeSchema } from "./commands";
+import { anyTimeSchema, MINUTE, SECOND } from "./time";
+
+export const MAX_PACKET_BYTES = 16 * 1024;
+export const REPORT_EVERY_MS = { on: 5 * SECOND, off: 5 * MINUTE } as const;
+
+export const UPLINKS = ["hello", "telemetry", "acks", "display-acks"] as const;
+export const DOWNLINKS = ["commands", "display", "errors"] as const;
+export type Uplink = (typeof UPLINKS)[number];
+export type Downlink = (typeof DOWNLINKS)[number];
+
+export const topicOf = (deviceId: string, channel: Uplink | Downlink): string =>
+  `vehicles/${deviceId}/${channel}`;
+
+/** `counter` and `seq` follow the clock, so they keep rising after an old backup is restored. */
+export const nextInSequence = (last: number, now: number): number => Math.max(last + 1, now);
+
+/** A word as firmware writes it: in any case, with stray spaces. */
+export const anyWord = <Word extends string>(words: z.ZodType<Word, Word>): z.ZodType<Word> =>
+  z.string("must be text").trim().toLowerCase().pipe(words);
+
+/** A number as firmware writes it, which may be text. A blank is never read as zero. */
+export const anyNumber = (range: z.ZodNumber): z.ZodType<number> =>
+  z.preprocess(
+    (value) => (typeof value === "string" && value.trim() ? Number(value) : value),
+    range,
+  );
+
+export const anyBoolean: z.ZodType<boolean> = z.union(
+  [z.boolean(), z.literal([0, 1]).transform(Boolean), z.string().trim().pipe(z.stringbool())],
+  "must be true or false",
+);
+
+const displayLimitsSchema = z.object({
+  maxTextBytes: anyNumber(z.number().int().min(0)),
+  charset: z.preprocess(
+    (name) => (typeof name === "string" ? name.replace("-", "") : name),
+    anyWord(z.enum(["utf8", "ascii"])),
+  ),
+});
+export type DisplayLimits = z.infer<typeof displayLimitsSchema>;
+
+export const helloSchema = z.object({
+  clock: anyTimeSchema,
+  display: displayLimitsSchema.nullish(),
+});
+export type Hello = z.infer<typeof helloSchema>;
+
+export const unitCommandSchema = z.object({
+  commandId: z.string(),
+  deviceId: z.string(),
+  type: commandTypeSchema,
+  counter: z.int(),
+  expiresAt: z.iso.datetime(),
+});
+export type UnitCommand = z.infer<typeof unitCommandSchema>;
+
+const MAX_REASON_LENGTH = 200;
+
+export const ackSchema = z.object({
+  commandId: z.string().trim().toLowerCase().pipe(z.guid("must be the id of a command")),
+  ok: anyBoolean,
+  reason: z
+    .union([z.string(), z.number()])
+    .transform((reason) =>
+      String(reason)
+        .replace(/\p{Cc}/gu, " ")
+        .trim()
+        .slice(0, MAX_REASON_LENGTH),
+    )
+    .nullish(),
+});
+export type Ack = z.infer<typeof ackSchema>;
+
+export const displayAckSchema = z.object({
+  tripId: z.string().trim().toLowerCase().max(64),
+  seq: anyNumber(z.number().int()),
+});
+export type DisplayAck = z.infer<typeof displayAckSchema>;
+
+export interface UnitError {
+  topic: string;
+  message: string;
+}

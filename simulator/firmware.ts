@@ -1,0 +1,42 @@
+import { refusalOf, type CommandType, type Refusal } from "@svr/domain/commands";
+import type { UnitCommand } from "@svr/domain/protocol";
+import type { UnitState } from "./state";
+
+/** What the firmware knows at the moment that it would act. */
+export interface Firmware {
+  deviceId: string;
+  /** The highest counter that it has answered. A real unit keeps this over a restart. */
+  lastCounter: number;
+  state: UnitState;
+}
+
+export type Decision =
+  | { verdict: "drop"; cause: "misaddressed" | "expired" | "repeated" }
+  | { verdict: "refuse"; reason: Refusal }
+  | { verdict: "act"; changes: Partial<UnitState> };
+
+const EFFECTS: Record<CommandType, Partial<UnitState>> = {
+  unlock: { locked: false },
+  lock: { locked: true },
+  ignition_on: { powerState: "on", engineState: "running" },
+  ignition_off: { powerState: "standby", engineState: "stopped", speedKmh: 0 },
+  antitheft_on: { antiTheft: true },
+  antitheft_off: { antiTheft: false },
+};
+
+/** The last guard before the lock and the motor. `now` is the unit's own clock. */
+export function decide(
+  { deviceId, lastCounter, state }: Firmware,
+  command: UnitCommand,
+  now: number,
+): Decision {
+  if (command.deviceId !== deviceId) return { verdict: "drop", cause: "misaddressed" };
+  if (now > Date.parse(command.expiresAt)) return { verdict: "drop", cause: "expired" };
+  if (command.counter <= lastCounter) return { verdict: "drop", cause: "repeated" };
+
+  // Unlike the server's copy, the unit's own sensors are never stale.
+  const reason = refusalOf(command.type, { ...state, speedAt: now, reportedAt: now }, now);
+  return reason
+    ? { verdict: "refuse", reason }
+    : { verdict: "act", changes: EFFECTS[command.type] };
+}

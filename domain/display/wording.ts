@@ -1,0 +1,24 @@
+import type { FrameState } from "../guidance/frame";
+import type { ManoeuvreKind } from "../guidance/manoeuvres";
+
+/** What a display can be in: a frame's state, or `signal_lost` once the frame has run out. */
+export type ShownState = FrameState | "signal_lost";
+
+export type LengthUnit = "m" | "km" | "ft" | "mi";
+
+/** One language's words for guidance. Clauses start in lower case, to fit inside a sentence. */
+export interface Wording {
+  /** `short` is for the display. `onto` adds the street to the spoken `clause`. */
+  kinds: Record<ManoeuvreKind, { short: string; clause: string; onto?: string }>;
+  states: Record<ShownState, { short: string; spoken: string }>;
+  /** First to tenth; later exits are given by number. */
+  ordinals: string[];
+  roundaboutExit(exit: number, ordinal?: string): { short: string; clause: string };
+  /** Clockwise from north, in eight steps. */
+  compass: string[];
+  then: string;
+  decimalMark: string;
+  ahead(distance: string, clause: string): string;
+  now(clause: string): string;
+  spokenLength(amount: string, unit: LengthUnit): string;
+}

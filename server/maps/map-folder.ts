@@ -1,0 +1,80 @@
+import Database from "better-sqlite3";
+import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { v4 as uuid } from "uuid";
+import { ImportError } from "./import-error";
+
+// Each import builds a folder of its own under maps/. The file `current` names the one in use,
+// so that switching is a single rename.
+const CURRENT = "current";
+const LOCK = "lock";
+
+export interface MapFiles {
+  id: string;
+  folder: string;
+  info: string;
+  places: string;
+  tiles: string;
+}
+
+const rootOf = (dataDir: string): string => join(dataDir, "maps");
+
+export function mapFiles(dataDir: string, id: string): MapFiles {
+  const folder = join(rootOf(dataDir), id);
+  const [info, places] = [join(folder, "info.json"), join(folder, "places.sqlite")];
+  return { id, folder, info, places, tiles: join(folder, "tiles") };
+}
+
+export function currentMapId(dataDir: string): string | null {
+  try {
+    return readFileSync(join(rootOf(dataDir), CURRENT), "utf8");
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === "ENOENT") return null;
+    throw error;
+  }
+}
+
+/** SQLite's lock works on every platform and ends with its process, however that ends. */
+function lockImports(root: string): Database.Database {
+  const lock = new Database(join(root, LOCK), { timeout: 0 });
+  try {
+    return lock.exec("PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE");
+  } catch (cause) {
+    lock.close();
+    if ((cause as { code?: string }).code !== "SQLITE_BUSY") throw cause;
+    throw new ImportError("Another import is running in this data folder.");
+  }
+}
+
+function removeUnused(dataDir: string): void {
+  const kept = [CURRENT, LOCK, currentMapId(dataDir)];
+  for (const name of readdirSync(rootOf(dataDir)).filter((name) => !kept.includes(name))) {
+    try {
+      rmSync(join(rootOf(dataDir), name), { recursive: true });
+    } catch {
+      // Windows keeps a file that the server still has open. The next import removes it.
+    }
+  }
+}
+
+/** Has `build` fill a new folder, and makes that the map only if it succeeds. */
+export async function replaceMap<Result>(
+  dataDir: string,
+  build: (files: MapFiles) => Promise<Result>,
+): Promise<Result> {
+  const root = rootOf(dataDir);
+  mkdirSync(root, { recursive: true });
+  const lock = lockImports(root);
+  try {
+    removeUnused(dataDir);
+    const files = mapFiles(dataDir, uuid());
+    mkdirSync(files.folder);
+    const result = await build(files);
+    writeFileSync(join(files.folder, CURRENT), files.id, { flush: true });
+    renameSync(join(files.folder, CURRENT), join(root, CURRENT));
+    return result;
+  } finally {
+    removeUnused(dataDir);
+    lock.close();
+  }
+}

@@ -1,0 +1,119 @@
+import type { Point } from "@svr/domain/geo";
+import type { Charger, MapInfo, Place } from "@svr/domain/places";
+import type { Clock } from "@svr/domain/time";
+import { existsSync, readFileSync } from "node:fs";
+import type { Logger } from "pino";
+import { currentMapId, mapFiles } from "./map-folder";
+import { openPlaceIndex, type PlaceIndex } from "./places/index-reader";
+import { toRouteResult, toValhallaRequest } from "./route-request";
+import type { RouteRequest, RouteResult } from "./route-request";
+import { Router } from "./router";
+import { valhallaPrograms, whyNoValhalla } from "./valhalla/install";
+
+export interface Maps {
+  route(request: RouteRequest): Promise<RouteResult>;
+  /** Starts the router ahead of the first route, if there is a map. */
+  warm(): Promise<void>;
+  /** Whole names first, then nearest first: to `near`, else to the map's centre. */
+  searchPlaces(query: string, near?: Point): Place[];
+  chargers(): Charger[];
+  nearestStreet(point: Point): string | null;
+  info(): MapInfo | null;
+  /** The router's process, while it runs. */
+  routerPid(): number | undefined;
+  close(): Promise<void>;
+}
+
+interface MapsOptions {
+  dataDir: string;
+  clock: Clock;
+  log: Logger;
+}
+
+interface OpenMap {
+  info: MapInfo;
+  places: PlaceIndex;
+  router: Router;
+  whyNoRouting: string | null;
+}
+
+function openMap(id: string, { dataDir, clock, log }: MapsOptions): OpenMap {
+  const { info, places, tiles } = mapFiles(dataDir, id);
+  const whyNoGraph = existsSync(tiles) ? null : "The map has no road graph. Import it again.";
+  return {
+    info: JSON.parse(readFileSync(info, "utf8")) as MapInfo,
+    places: openPlaceIndex(places),
+    router: new Router({ tiles, clock, log }),
+    whyNoRouting: valhallaPrograms() ? whyNoGraph : whyNoValhalla(),
+  };
+}
+
+/** Valhalla checks the distance first, and would call a point on another continent too far. */
+function mayCover({ bounds: { southWest, northEast } }: MapInfo, point: Point): boolean {
+  const marginDeg = 0.1;
+  return (["lat", "lng"] as const).every(
+    (axis) =>
+      point[axis] > southWest[axis] - marginDeg && point[axis] < northEast[axis] + marginDeg,
+  );
+}
+
+async function closeMap(map: OpenMap | null): Promise<void> {
+  map?.places.close();
+  await map?.router.close();
+}
+
+/** The data folder's map, whichever that is at the time of each call. There may be none. */
+export function openMaps(options: MapsOptions): Maps {
+  let map: OpenMap | null = null;
+  let openId: string | null = null;
+  let isClosed = false;
+
+  function current(): OpenMap | null {
+    try {
+      const id = isClosed ? openId : currentMapId(options.dataDir);
+      if (id === openId) return map;
+      void closeMap(map);
+      [openId, map] = [id, null];
+      if (id !== null) map = openMap(id, options);
+    } catch (err) {
+      // Rides and alerts ask for street names, and must not fail with a damaged map.
+      options.log.error({ err }, "the map cannot be read: import it again");
+    }
+    return map;
+  }
+
+  async function route(request: RouteRequest): Promise<RouteResult> {
+    const used = current();
+    if (!used) return { ok: false, code: "no_map" };
+    if (used.whyNoRouting) {
+      return { ok: false, code: "routing_unavailable", detail: used.whyNoRouting };
+    }
+    if (!mayCover(used.info, request.from) || !mayCover(used.info, request.to)) {
+      return { ok: false, code: "outside_map" };
+    }
+    const result = toRouteResult(await used.router.ask(toValhallaRequest(request), request.urgent));
+    // An import may have taken the map away in mid-route.
+    return !result.ok && !isClosed && current() !== used ? route(request) : result;
+  }
+
+  return {
+    route,
+    async warm() {
+      const centre = current()?.info.centre;
+      if (centre) await route({ from: centre, to: centre, mode: "scooter" });
+    },
+    searchPlaces(query, near) {
+      const used = current();
+      return used?.places.search(query, near ?? used.info.centre) ?? [];
+    },
+    chargers: () => current()?.places.chargers() ?? [],
+    nearestStreet: (point) => current()?.places.nearestStreet(point) ?? null,
+    info: () => current()?.info ?? null,
+    routerPid: () => map?.router.pid,
+    async close() {
+      const last = map;
+      [isClosed, map] = [true, null];
+      await closeMap(last);
+    },
+  };
+}

@@ -1,0 +1,115 @@
+import {
+  resetConfirmSchema,
+  resetRequestSchema,
+  sessionSchema,
+  signInSchema,
+  signUpSchema,
+  userChangesSchema,
+  userSchema,
+} from "@svr/domain/accounts";
+import { MINUTE } from "@svr/domain/time";
+import type { Feature, Services } from "../feature";
+import { NO_CONTENT, PUBLIC } from "../http/api";
+import { confirmReset, requestReset } from "./password-reset";
+import { signIn, signOut, signUp } from "./sessions";
+import { changeUser } from "./users";
+
+export function accountsFeature(services: Services): Feature {
+  const { db, clock, transact } = services;
+
+  async function forgetExpired(): Promise<void> {
+    for (const table of ["attempts", "passwordResets"] as const) {
+      await db.deleteFrom(table).where("expiresAt", "<=", clock.now()).execute();
+    }
+  }
+
+  return {
+    sweeps: [{ everyMs: 10 * MINUTE, run: forgetExpired }],
+    routes(api) {
+      api.post(
+        "/auth/sign-up",
+        {
+          schema: {
+            ...PUBLIC,
+            summary: "Create an account",
+            body: signUpSchema,
+            response: { 201: sessionSchema },
+          },
+        },
+        async ({ body }, reply) => reply.code(201).send(await signUp(services, body)),
+      );
+
+      api.post(
+        "/auth/sign-in",
+        {
+          schema: {
+            ...PUBLIC,
+            summary: "Sign in",
+            body: signInSchema,
+            response: { 200: sessionSchema },
+          },
+        },
+        ({ body, ip }) => signIn(services, body, ip),
+      );
+
+      api.post(
+        "/auth/sign-out",
+        { schema: { summary: "End this session", response: NO_CONTENT } },
+        async ({ user, tokenDigest }, reply) => {
+          await transact((tx) => signOut(tx, user.id, tokenDigest));
+          return reply.code(204).send();
+        },
+      );
+
+      api.post(
+        "/auth/password-reset",
+        {
+          schema: {
+            ...PUBLIC,
+            summary: "Mail a reset link, if the address has an account",
+            body: resetRequestSchema,
+            response: NO_CONTENT,
+          },
+        },
+        async ({ body }, reply) => {
+          await requestReset(services, body.email);
+          return reply.code(204).send();
+        },
+      );
+
+      api.post(
+        "/auth/password-reset/confirm",
+        {
+          schema: {
+            ...PUBLIC,
+            summary: "Set a new password, and sign out every phone",
+            body: resetConfirmSchema,
+            response: NO_CONTENT,
+          },
+        },
+        async ({ body }, reply) => {
+          await confirmReset(services, body);
+          return reply.code(204).send();
+        },
+      );
+
+      api.get(
+        "/me",
+        { schema: { summary: "The caller's account", response: { 200: userSchema } } },
+        ({ user }) => user,
+      );
+
+      api.patch(
+        "/me",
+        {
+          schema: {
+            summary: "Change preferences",
+            body: userChangesSchema,
+            response: { 200: userSchema },
+          },
+        },
+        ({ user, body }) => transact((tx) => changeUser(tx, user.id, body)),
+      );
+    },
+  };
+}

@@ -1,0 +1,105 @@
+import { denialOf } from "@svr/domain/access";
+import {
+  COMMAND_LIFE_MS,
+  COMMAND_NEEDS,
+  refusalOf,
+  REQUEST_LIFE_MS,
+  type Command,
+  type CommandRequest,
+} from "@svr/domain/commands";
+import { nextInSequence, type UnitCommand } from "@svr/domain/protocol";
+import { toIso } from "@svr/domain/time";
+import { recordAudit } from "../audit/record";
+import type { Services } from "../feature";
+import { ProblemError } from "../problem";
+import { newId } from "../store/ids";
+import type { CommandRow } from "../store/tables";
+import type { Tx } from "../store/transaction";
+import { denied, lockedStandingOf } from "../vehicles/access";
+import { saveDeviceStates, type DeviceState } from "../vehicles/device-state";
+import { announceCommand, commandView, deadlineOf, timeOut } from "./progress";
+
+export interface Tap extends CommandRequest {
+  vehicleId: string;
+  actorId: string;
+}
+
+async function isAnotherPending(tx: Tx, vehicleId: string): Promise<boolean> {
+  const pending = await tx.db
+    .selectFrom("commands")
+    .selectAll()
+    .where("vehicleId", "=", vehicleId)
+    .where("resolvedAt", "is", null)
+    .executeTakeFirst();
+  if (!pending) return false;
+  if (tx.now() < deadlineOf(pending)) return true;
+  await timeOut(tx, pending);
+  return false;
+}
+
+async function dispatch(
+  { cloud }: Services,
+  tx: Tx,
+  { id, type, vehicleId, actorId }: Tap,
+  { deviceId, snapshot, link }: DeviceState,
+): Promise<CommandRow> {
+  const now = tx.now();
+  const command: CommandRow = {
+    id: id ?? newId(),
+    vehicleId,
+    actorId,
+    type,
+    status: "pending",
+    reason: null,
+    createdAt: now,
+    resolvedAt: null,
+  };
+  await tx.db.insertInto("commands").values(command).execute();
+  await announceCommand(tx, command);
+
+  const counter = nextInSequence(link.counter, now);
+  const starter = type === "ignition_on" ? { userId: actorId, at: now } : snapshot.starter;
+  await saveDeviceStates(tx, [
+    { deviceId, snapshot: { ...snapshot, starter }, link: { ...link, counter } },
+  ]);
+
+  const expiresAt = toIso(now + link.clockOffsetMs + COMMAND_LIFE_MS);
+  const message: UnitCommand = { commandId: command.id, deviceId, type, counter, expiresAt };
+  tx.afterCommit(() => cloud.send(deviceId, "commands", message));
+  return command;
+}
+
+/** Returns a refusal instead of throwing it, so that its audit entry is committed. */
+async function decide(services: Services, tx: Tx, tap: Tap): Promise<CommandRow | ProblemError> {
+  const { id, type, vehicleId, actorId, requestedAt } = tap;
+  const { access, device } = await lockedStandingOf(tx, actorId, vehicleId);
+  const refuse = async (error: ProblemError): Promise<ProblemError> => {
+    const detail = error.problem.code;
+    await recordAudit(tx, { vehicleId, actorId, action: type, result: "refused", detail });
+    return error;
+  };
+
+  const denial = denialOf(access, COMMAND_NEEDS[type]);
+  if (denial) return access.role === "stranger" ? denied(denial) : refuse(denied(denial));
+
+  const earlier = id
+    ? await tx.db.selectFrom("commands").selectAll().where("id", "=", id).executeTakeFirst()
+    : undefined;
+  if (earlier) {
+    const isRepeat = earlier.vehicleId === vehicleId && earlier.actorId === actorId;
+    return isRepeat ? earlier : refuse(new ProblemError("command_id_taken"));
+  }
+  if (tx.now() - (requestedAt ?? Infinity) > REQUEST_LIFE_MS) {
+    return refuse(new ProblemError("request_late"));
+  }
+  const isBusy = await isAnotherPending(tx, vehicleId);
+  const refusal = refusalOf(type, device.snapshot, tx.now(), isBusy);
+  return refusal ? refuse(new ProblemError(refusal)) : dispatch(services, tx, tap, device);
+}
+
+/** Authorises, guards, stores and sends a command, once. */
+export async function sendCommand(services: Services, tap: Tap): Promise<Command> {
+  const outcome = await services.transact((tx) => decide(services, tx, tap));
+  if (outcome instanceof ProblemError) throw outcome;
+  return commandView(outcome);
+}

@@ -1,0 +1,79 @@
+import { allows, decideAccess } from "@svr/domain/access";
+import type { Cancel } from "@svr/domain/time";
+import type { Services } from "../feature";
+import { stakesOf, type Stake } from "../vehicles/access";
+import { stateView } from "../vehicles/views";
+import type { Notices, UserEvent } from "./notices";
+
+export interface FeedReader {
+  userId: string;
+  tokenDigest: string;
+  send(event: UserEvent): void;
+  end(): void;
+}
+
+/** Turns the bus into one user's events. Access is decided anew for each, on the clock. */
+export async function openUserFeed(services: Services, reader: FeedReader): Promise<Cancel> {
+  const { db, bus, clock, log } = services;
+  const { userId } = reader;
+  const subscriptions = new Map<string, Cancel>();
+  let stakes = new Map<string, Stake>();
+  let isOpen = true;
+
+  // Events queue behind a change of access, so that none is judged by passes that have ended.
+  let queue: Promise<void> = Promise.resolve();
+  const inTurn = (task: () => void | Promise<void>): Promise<void> =>
+    (queue = queue.then(task).catch((error: unknown) => {
+      log.error({ err: error }, "an event stream failed");
+      stakes.clear();
+      reader.end();
+    }));
+
+  function onVehicle(vehicleId: string, notice: Notices["vehicle"]): void {
+    const stake = stakes.get(vehicleId);
+    if (!stake) return;
+    const now = clock.now();
+    const access = decideAccess(userId, stake.vehicle, stake.passes, now);
+    if (!allows(access, "status")) return;
+    if (notice.kind === "state") {
+      const data = stateView(notice.vehicle, notice.snapshot, { userId, access }, now);
+      reader.send({ name: "state", data });
+    } else if (notice.command.actorId === userId || allows(access, "manage")) {
+      reader.send({ name: "command", data: notice.command });
+    }
+  }
+
+  async function followVehicles(): Promise<void> {
+    const current = isOpen ? await stakesOf(db, userId, clock.now()) : [];
+    stakes = new Map(current.map((stake) => [stake.vehicle.id, stake]));
+    for (const [id, cancel] of subscriptions) {
+      if (!stakes.has(id) && subscriptions.delete(id)) cancel();
+    }
+    const added = [...stakes.keys()].filter((id) => !subscriptions.has(id));
+    await Promise.all(
+      added.map(async (id) => {
+        const listen = (notice: Notices["vehicle"]): unknown => inTurn(() => onVehicle(id, notice));
+        subscriptions.set(id, await bus.subscribe("vehicle", id, listen));
+      }),
+    );
+  }
+
+  async function onUser(notice: Notices["user"]): Promise<void> {
+    if (notice.kind === "event") reader.send(notice.event);
+    if (notice.kind === "access") {
+      await followVehicles();
+      reader.send({ name: "access", data: notice.event });
+    }
+    if (notice.kind === "signed_out") {
+      if (notice.tokenDigest === null || notice.tokenDigest === reader.tokenDigest) reader.end();
+    }
+  }
+
+  const leaveUser = await bus.subscribe("user", userId, (notice) => inTurn(() => onUser(notice)));
+  await inTurn(followVehicles);
+  return () => {
+    isOpen = false;
+    leaveUser();
+    void inTurn(followVehicles);
+  };
+}

@@ -1,0 +1,51 @@
+import type { User } from "@svr/domain/accounts";
+import type { Reading } from "@svr/domain/telemetry/snapshot";
+import type { Clock } from "@svr/domain/time";
+import type { Logger } from "pino";
+import type { VehicleCloud } from "./cloud/vehicle-cloud";
+import type { Bus } from "./events/bus";
+import type { UserEvent } from "./events/notices";
+import type { Api } from "./http/api";
+import type { Maps } from "./maps/maps";
+import type { Settings } from "./settings";
+import type { Db } from "./store/store";
+import type { VehicleRow } from "./store/tables";
+import type { Transact, Tx } from "./store/transaction";
+
+/** What every feature stands on. */
+export interface Services {
+  settings: Settings;
+  clock: Clock;
+  log: Logger;
+  /** For reads and lone statements. Inside `transact`, use only the transaction's own `db`. */
+  db: Db;
+  transact: Transact;
+  bus: Bus;
+  cloud: VehicleCloud;
+  maps: Maps;
+  /** The address of a path in the web app, for mail and invites. */
+  linkTo(path: string): string;
+}
+
+/** The new reports of one paired vehicle in a batch, in the order they arrived. */
+export interface VehicleReadings {
+  vehicle: VehicleRow;
+  readings: Reading[];
+}
+
+/** Deadlines are rows, and a sweep picks up those that are due, so a restart loses none. */
+export interface Sweep {
+  everyMs: number;
+  run(): Promise<unknown>;
+}
+
+export interface Feature {
+  routes?(api: Api): void;
+  /** Runs in the transaction that stores a batch of reports, with their devices locked. */
+  onReadings?(tx: Tx, batch: VehicleReadings[]): Promise<void>;
+  /** Events for a stream that has just opened, such as those it missed. */
+  greet?(user: User, lastEventId: string | null): Promise<UserEvent[]>;
+  /** Each runs at start and then at its interval, on every instance, never beside itself. */
+  sweeps?: Sweep[];
+  close?(): void | Promise<void>;
+}

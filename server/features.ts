@@ -1,0 +1,34 @@
+import { accountsFeature } from "./accounts/feature";
+import { alertsFeature } from "./alerts/feature";
+import { auditFeature } from "./audit/feature";
+import { commandsFeature } from "./commands/feature";
+import { eventsFeature } from "./events/feature";
+import type { Feature, Services } from "./feature";
+import { mailFeature } from "./mail/feature";
+import { mapsFeature } from "./maps/feature";
+import { passesFeature } from "./passes/feature";
+import { removalFeature } from "./removal/feature";
+import { ridesFeature } from "./rides/feature";
+import { telemetryFeature } from "./telemetry/feature";
+import { tripsFeature } from "./trips/feature";
+import { vehiclesFeature } from "./vehicles/feature";
+
+const FEATURES: ((services: Services) => Feature)[] = [
+  accountsFeature,
+  vehiclesFeature,
+  commandsFeature,
+  telemetryFeature,
+  ridesFeature,
+  alertsFeature,
+  passesFeature,
+  auditFeature,
+  removalFeature,
+  mapsFeature,
+  tripsFeature,
+  mailFeature,
+];
+
+export function createFeatures(services: Services): Feature[] {
+  const features = FEATURES.map((create) => create(services));
+  return [...features, eventsFeature(services, features)];
+}

@@ -1,0 +1,16 @@
+import { newId } from "../store/ids";
+import type { Tx } from "../store/transaction";
+
+/** Plain text only, so that nothing a user typed can become markup. */
+export interface Letter {
+  subject: string;
+  text: string;
+}
+
+/** The mail is stored with the change that it tells of, and sent after, until it goes through. */
+export async function queueMail(tx: Tx, recipient: string, letter: Letter): Promise<void> {
+  await tx.db
+    .insertInto("mail")
+    .values({ id: newId(), recipient, ...letter, tries: 0, dueAt: tx.now() })
+    .execute();
+}

@@ -1,0 +1,62 @@
+import path from "node:path";
+import { describeIssues } from "@svr/domain/text";
+import { z } from "zod";
+
+const port = (fallback: number): z.ZodType<number> =>
+  z.coerce.number("must be a port number").int().min(0).max(65_535).default(fallback);
+const url = (protocol: RegExp, example: string): z.ZodURL =>
+  z.url({ protocol, error: `must be a URL such as ${example}` });
+
+const environmentSchema = z.object({
+  DATA_DIR: z.string().default("data"),
+  HOST: z.string().default("127.0.0.1"),
+  PORT: port(8080),
+  MQTT_PORT: port(1883),
+  PUBLIC_URL: url(/^https?$/, "https://scooter.example.com").optional(),
+  DATABASE_URL: url(/^postgres(ql)?$/, "postgres://user:password@host/database")
+    .or(z.literal(":memory:"))
+    .optional(),
+  REDIS_URL: url(/^rediss?$/, "redis://host:6379").optional(),
+  SMTP_URL: url(/^smtps?$/, "smtps://user:password@host").optional(),
+  MAIL_FROM: z.string().optional(),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(["debug", "info", "warn", "error", "silent"]))
+    .default("info"),
+});
+
+export interface Settings {
+  dataDir: string;
+  host: string;
+  port: number;
+  mqttPort: number;
+  publicUrl?: string;
+  databaseUrl?: string;
+  redisUrl?: string;
+  smtpUrl?: string;
+  mailFrom?: string;
+  logLevel: string;
+}
+
+/** Checks the environment and names every wrong setting. A blank one counts as unset. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).map(([name, text]) => [
+    name,
+    text?.trim() || undefined,
+  ]);
+  const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
+  if (error) throw new Error(`Wrong setting. ${describeIssues(error.issues)}`);
+  return {
+    dataDir: path.resolve(data.DATA_DIR),
+    host: data.HOST,
+    port: data.PORT,
+    mqttPort: data.MQTT_PORT,
+    publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ""),
+    databaseUrl: data.DATABASE_URL,
+    redisUrl: data.REDIS_URL,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    logLevel: data.LOG_LEVEL,
+  };
+}

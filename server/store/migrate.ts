@@ -1,0 +1,31 @@
+import { Migrator, type Kysely } from "kysely";
+import { createAccounts } from "./migrations/001-accounts";
+import { createVehicles } from "./migrations/002-vehicles";
+import { createAudit } from "./migrations/003-audit";
+import { createTrips } from "./migrations/004-trips";
+import { createRides } from "./migrations/005-rides";
+import { createAlerts } from "./migrations/006-alerts";
+import type { Engine, Migrate } from "./migrations/columns";
+import type { Tables } from "./tables";
+
+/** A released migration never changes: a change to the tables is a new one. */
+const MIGRATIONS: Record<string, Migrate> = {
+  "001-accounts": createAccounts,
+  "002-vehicles": createVehicles,
+  "003-audit": createAudit,
+  "004-trips": createTrips,
+  "005-rides": createRides,
+  "006-alerts": createAlerts,
+};
+
+export async function migrate(db: Kysely<Tables>, engine: Engine): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, up]) => [
+      name,
+      { up: (target: Kysely<unknown>) => up(target, engine) },
+    ]),
+  );
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,130 @@
+import {
+  decideAccess,
+  denialOf,
+  type Access,
+  type Denial,
+  type Need,
+  type PassTerms,
+  type Permissions,
+} from "@svr/domain/access";
+import type { AccessEvent } from "@svr/domain/events";
+import type { SelectQueryBuilder } from "kysely";
+import { ProblemError } from "../problem";
+import type { Db } from "../store/store";
+import type { PassRow, Tables, VehicleRow } from "../store/tables";
+import type { Tx } from "../store/transaction";
+import { lockDevice, type DeviceState } from "./device-state";
+
+/** A vehicle, with one user's passes for it: all that `decideAccess` needs but the time. */
+export interface Stake {
+  vehicle: VehicleRow;
+  passes: PassTerms[];
+}
+
+export interface Caller {
+  userId: string;
+  access: Access;
+}
+
+/** A vehicle, and what one user is to it. */
+export interface Standing extends Caller {
+  vehicle: VehicleRow;
+}
+
+export const withPermissions = <Row extends Pick<PassRow, "permissions">>(
+  row: Row,
+): Omit<Row, "permissions"> & { permissions: Permissions } => ({
+  ...row,
+  permissions: JSON.parse(row.permissions) as Permissions,
+});
+
+export async function stakesIn(db: Db, userId: string, vehicles: VehicleRow[]): Promise<Stake[]> {
+  const borrowed = vehicles.filter(({ ownerId }) => ownerId !== userId).map(({ id }) => id);
+  const held = db.selectFrom("passes").selectAll().where("holderId", "=", userId);
+  const passes = borrowed.length > 0 ? await held.where("vehicleId", "in", borrowed).execute() : [];
+  return vehicles.map((vehicle) => ({
+    vehicle,
+    passes: passes.filter(({ vehicleId }) => vehicleId === vehicle.id).map(withPermissions),
+  }));
+}
+
+/** Paired vehicles that the user owns, or holds a pass for that has not ended. */
+export const vehiclesWithinReach = (
+  db: Db,
+  userId: string,
+  now: number,
+): SelectQueryBuilder<Tables, "vehicles", VehicleRow> =>
+  db
+    .selectFrom("vehicles")
+    .selectAll()
+    .where("unpairedAt", "is", null)
+    .where(
+      "id",
+      "in",
+      db
+        .selectFrom("vehicles")
+        .select("id")
+        .where("ownerId", "=", userId)
+        .unionAll(
+          db
+            .selectFrom("passes")
+            .select("vehicleId as id")
+            .where("holderId", "=", userId)
+            .where("closedAs", "is", null)
+            .where("endsAt", ">", now),
+        ),
+    );
+
+export const stakesOf = async (db: Db, userId: string, now: number): Promise<Stake[]> =>
+  stakesIn(db, userId, await vehiclesWithinReach(db, userId, now).execute());
+
+export const standingFrom = (userId: string, stake: Stake, now: number): Standing => ({
+  userId,
+  vehicle: stake.vehicle,
+  access: decideAccess(userId, stake.vehicle, stake.passes, now),
+});
+
+async function findVehicle(db: Db, id: string): Promise<VehicleRow> {
+  const vehicle = await db
+    .selectFrom("vehicles")
+    .selectAll()
+    .where("id", "=", id)
+    .executeTakeFirst();
+  if (!vehicle) throw new ProblemError("not_found");
+  return vehicle;
+}
+
+export async function standingOf(
+  db: Db,
+  userId: string,
+  vehicleId: string,
+  now: number,
+): Promise<Standing> {
+  const vehicle = await findVehicle(db, vehicleId);
+  const [stake = { vehicle, passes: [] }] = await stakesIn(db, userId, [vehicle]);
+  return standingFrom(userId, stake, now);
+}
+
+/** Locks the vehicle's device first, so that the answer holds until the transaction commits. */
+export async function lockedStandingOf(
+  tx: Tx,
+  userId: string,
+  vehicleId: string,
+): Promise<Standing & { device: DeviceState }> {
+  const device = await lockDevice(tx, (await findVehicle(tx.db, vehicleId)).deviceId);
+  return { ...(await standingOf(tx.db, userId, vehicleId, tx.now())), device };
+}
+
+export const denied = ({ code, cause }: Denial): ProblemError => new ProblemError(code, { cause });
+
+/** Passes `standing` through if it covers `need`, and throws the caller's 403 or 404 if not. */
+export function requiring<Checked extends Caller>(need: Need, standing: Checked): Checked {
+  const denial = denialOf(standing.access, need);
+  if (denial) throw denied(denial);
+  return standing;
+}
+
+/** Makes the user's open streams decide access anew, and their phones read the vehicle again. */
+export function announceAccess(tx: Tx, userId: string, event: AccessEvent): void {
+  tx.publish("user", userId, { kind: "access", event });
+}

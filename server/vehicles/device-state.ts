@@ -1,0 +1,83 @@
+import type { DisplayLimits } from "@svr/domain/protocol";
+import type { Snapshot } from "@svr/domain/telemetry/snapshot";
+import type { Movement } from "../events/notices";
+import type { Db } from "../store/store";
+import type { DeviceStateRow, VehicleRow } from "../store/tables";
+import type { Tx } from "../store/transaction";
+
+/** How to speak to a unit. */
+export interface UnitLink {
+  /** The unit's clock minus the server's, from its `hello`. */
+  clockOffsetMs: number;
+  display: DisplayLimits | null;
+  /** The last command's counter. */
+  counter: number;
+}
+
+export interface DeviceState {
+  deviceId: string;
+  snapshot: Snapshot;
+  link: UnitLink;
+}
+
+export const SILENT_LINK: UnitLink = { clockOffsetMs: 0, display: null, counter: 0 };
+
+export const deviceStateRow = ({ deviceId, snapshot, link }: DeviceState): DeviceStateRow => ({
+  deviceId,
+  snapshot: JSON.stringify(snapshot),
+  link: JSON.stringify(link),
+});
+
+const fromRow = ({ deviceId, snapshot, link }: DeviceStateRow): DeviceState => ({
+  deviceId,
+  snapshot: JSON.parse(snapshot) as Snapshot,
+  link: JSON.parse(link) as UnitLink,
+});
+
+export async function readDeviceStates(db: Db, deviceIds: string[]): Promise<DeviceState[]> {
+  if (deviceIds.length === 0) return [];
+  const query = db.selectFrom("deviceStates").selectAll().where("deviceId", "in", deviceIds);
+  return (await query.execute()).map(fromRow);
+}
+
+/**
+ * Whatever changes a vehicle, its commands or its passes takes this lock first, so that such
+ * changes happen one after another, on any number of instances.
+ */
+export async function lockDevices(tx: Tx, deviceIds: string[]): Promise<DeviceState[]> {
+  const query = tx.db.selectFrom("deviceStates").selectAll().where("deviceId", "in", deviceIds);
+  return (await tx.locked(query.orderBy("deviceId"))).map(fromRow);
+}
+
+function theOne([state]: DeviceState[]): DeviceState {
+  if (!state) throw new Error("a registered device has no state");
+  return state;
+}
+
+export const readDeviceState = async (db: Db, deviceId: string): Promise<DeviceState> =>
+  theOne(await readDeviceStates(db, [deviceId]));
+
+export const lockDevice = async (tx: Tx, deviceId: string): Promise<DeviceState> =>
+  theOne(await lockDevices(tx, [deviceId]));
+
+export async function saveDeviceStates(tx: Tx, states: DeviceState[]): Promise<void> {
+  await tx.db
+    .insertInto("deviceStates")
+    .values(states.map(deviceStateRow))
+    .onConflict((conflict) =>
+      conflict.column("deviceId").doUpdateSet(({ ref }) => ({
+        snapshot: ref("excluded.snapshot"),
+        link: ref("excluded.link"),
+      })),
+    )
+    .execute();
+}
+
+export function announceState(
+  tx: Tx,
+  vehicle: VehicleRow,
+  { snapshot, link }: DeviceState,
+  movements: Movement[] = [],
+): void {
+  tx.publish("vehicle", vehicle.id, { kind: "state", vehicle, snapshot, link, movements });
+}

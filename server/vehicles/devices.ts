@@ -1,0 +1,64 @@
+import { randomInt } from "node:crypto";
+import { BLANK_SNAPSHOT } from "@svr/domain/telemetry/snapshot";
+import { deviceIdSchema } from "@svr/domain/vehicles";
+import { digestOf, randomSecret } from "../secrets";
+import type { Db } from "../store/store";
+import type { DeviceRow } from "../store/tables";
+import { deviceStateRow, SILENT_LINK } from "./device-state";
+
+/** Shown once, when they are issued. The store keeps only their digests. */
+export interface DeviceCredentials {
+  deviceId: string;
+  secret: string;
+  pairingCode: string;
+}
+
+export const pairingCodeDigest = (deviceId: string, code: string): string =>
+  digestOf(`${deviceId}/${code}`);
+
+export function issueCredentials(deviceId: string): {
+  credentials: DeviceCredentials;
+  digests: Pick<DeviceRow, "secretDigest" | "pairingCodeDigest">;
+} {
+  const secret = randomSecret();
+  const pairingCode = String(randomInt(1_000_000)).padStart(6, "0");
+  return {
+    credentials: { deviceId, secret, pairingCode },
+    digests: {
+      secretDigest: digestOf(secret),
+      pairingCodeDigest: pairingCodeDigest(deviceId, pairingCode),
+    },
+  };
+}
+
+export async function addDevice(db: Db, typedId: string): Promise<DeviceCredentials> {
+  const { data: id, error } = deviceIdSchema.safeParse(typedId);
+  if (error) throw new Error(`A device ID ${error.issues[0]?.message}.`);
+  const { credentials, digests } = issueCredentials(id);
+  await db.transaction().execute(async (inside) => {
+    const added = await inside
+      .insertInto("devices")
+      .values({ id, lookupKey: id.toLowerCase(), ...digests })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning("id")
+      .executeTakeFirst();
+    if (!added) throw new Error(`${id} is already registered. "device reset" issues a new secret.`);
+    const state = deviceStateRow({ deviceId: id, snapshot: BLANK_SNAPSHOT, link: SILENT_LINK });
+    await inside.insertInto("deviceStates").values(state).execute();
+  });
+  return credentials;
+}
+
+/** Finds a device by its ID in any letter case. */
+export const findDevice = (db: Db, typedId: string): Promise<DeviceRow | undefined> =>
+  db
+    .selectFrom("devices")
+    .selectAll()
+    .where("lookupKey", "=", typedId.trim().toLowerCase())
+    .executeTakeFirst();
+
+export async function isDeviceSecret(db: Db, deviceId: string, secret: Buffer): Promise<boolean> {
+  if (!deviceIdSchema.safeParse(deviceId).success) return false;
+  const device = await findDevice(db, deviceId);
+  return device?.id === deviceId && device.secretDigest === digestOf(secret);
+}

@@ -1,0 +1,62 @@
+import { allows, permissionsOf } from "@svr/domain/access";
+import { rangeOf } from "@svr/domain/range";
+import {
+  BLANK_SNAPSHOT,
+  currentRider,
+  livePin,
+  type Snapshot,
+} from "@svr/domain/telemetry/snapshot";
+import { toIso } from "@svr/domain/time";
+import { isOnline, type Vehicle, type VehicleState } from "@svr/domain/vehicles";
+import type { VehicleRow } from "../store/tables";
+import type { Caller, Standing } from "./access";
+
+export function stateView(
+  vehicle: VehicleRow,
+  unitSnapshot: Snapshot,
+  { userId, access }: Caller,
+  now: number,
+): VehicleState {
+  // The unit of an unpaired vehicle may have a new owner.
+  const snapshot = allows(access, "status") ? unitSnapshot : BLANK_SNAPSHOT;
+  const pin = allows(access, "viewLocation") ? livePin(snapshot) : null;
+  return {
+    vehicleId: vehicle.id,
+    revision: snapshot.revision,
+    batteryPct: snapshot.batteryPct,
+    ...rangeOf(snapshot, vehicle.kmPerPct),
+    powerState: snapshot.powerState,
+    engineState: snapshot.engineState,
+    locked: snapshot.locked,
+    antiTheft: snapshot.antiTheft,
+    riddenByOther:
+      snapshot.engineState === "running" && currentRider(snapshot, vehicle.ownerId) !== userId,
+    lat: pin?.lat ?? null,
+    lng: pin?.lng ?? null,
+    accuracyM: pin?.accuracyM ?? null,
+    positionAt: toIso(pin?.at ?? null),
+    speedKmh: snapshot.speedKmh,
+    speedAt: toIso(snapshot.speedAt),
+    online: isOnline(snapshot.reportedAt, now),
+    reportedAt: toIso(snapshot.reportedAt),
+  };
+}
+
+export function vehicleView(standing: Standing, snapshot: Snapshot, now: number): Vehicle {
+  const { vehicle, access, userId } = standing;
+  const state = stateView(vehicle, snapshot, standing, now);
+  return {
+    id: vehicle.id,
+    deviceId: vehicle.deviceId,
+    ownerId: vehicle.ownerId,
+    nickname: vehicle.nickname,
+    lowBatteryThreshold: vehicle.lowBatteryThreshold,
+    antiTheft: state.antiTheft,
+    pairedAt: toIso(vehicle.pairedAt),
+    unpairedAt: toIso(vehicle.unpairedAt),
+    role: vehicle.ownerId === userId ? "owner" : "guest",
+    permissions: permissionsOf(access),
+    accessEndsAt: access.role === "guest" ? toIso(access.endsAt) : null,
+    state,
+  };
+}

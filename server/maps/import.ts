@@ -87,7 +87,7 @@ export async function importMap(options: ImportOptions): Promise<ImportedMap> {
     const programs = valhallaPrograms();
     onProgress(0);
     if (programs) await buildGraph({ programs, extract, files, info: indexed.info, onProgress });
-    await writeFile(files.info, JSON.stringify(indexed.info), { flush: true });
+    await writeFile(files.info, JSON.stringify(indexed.info));
     onProgress(1);
     return { ...indexed, whyNoRouting: programs ? null : whyNoValhalla() };
   });

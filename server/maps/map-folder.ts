@@ -1,6 +1,7 @@
 import Database from "better-sqlite3";
 import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs";
-import { join } from "node:path";
+import { open, readdir } from "node:fs/promises";
+import { join, resolve } from "node:path";
 import { v4 as uuid } from "uuid";
 import { ImportError } from "./import-error";
 
@@ -17,7 +18,7 @@ export interface MapFiles {
   tiles: string;
 }
 
-const rootOf = (dataDir: string): string => join(dataDir, "maps");
+const rootOf = (dataDir: string): string => resolve(dataDir, "maps");
 
 export function mapFiles(dataDir: string, id: string): MapFiles {
   const folder = join(rootOf(dataDir), id);
@@ -57,6 +58,15 @@ function removeUnused(dataDir: string): void {
   }
 }
 
+/** Without this, a power cut just after the switch could leave neither map whole. */
+async function flush(folder: string): Promise<void> {
+  for (const entry of await readdir(folder, { recursive: true, withFileTypes: true })) {
+    if (!entry.isFile()) continue;
+    const file = await open(join(entry.parentPath, entry.name), "r+");
+    await file.sync().finally(() => file.close());
+  }
+}
+
 /** Has `build` fill a new folder, and makes that the map only if it succeeds. */
 export async function replaceMap<Result>(
   dataDir: string,
@@ -70,7 +80,8 @@ export async function replaceMap<Result>(
     const files = mapFiles(dataDir, uuid());
     mkdirSync(files.folder);
     const result = await build(files);
-    writeFileSync(join(files.folder, CURRENT), files.id, { flush: true });
+    writeFileSync(join(files.folder, CURRENT), files.id);
+    await flush(files.folder);
     renameSync(join(files.folder, CURRENT), join(root, CURRENT));
     return result;
   } finally {

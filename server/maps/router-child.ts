@@ -7,6 +7,8 @@ import { valhallaConfig } from "./valhalla/config";
 const die = (): boolean => process.kill(process.pid, "SIGKILL");
 process.on("disconnect", die);
 if (!process.connected) die();
+// Ctrl-C reaches the whole process group, and the server stops its router itself.
+process.on("SIGINT", () => {});
 
 // The package's wrapper parses each reply, only for it to be serialised again for the channel.
 const { actor } = new Actor(valhallaConfig(process.argv[2]!)) as unknown as {

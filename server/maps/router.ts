@@ -1,7 +1,7 @@
 import { SECOND, type Clock } from "@svr/domain/time";
 import { fork, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
-import { extname } from "node:path";
+import { dirname, extname } from "node:path";
 import { fileURLToPath } from "node:url";
 import type { Logger } from "pino";
 
@@ -98,6 +98,7 @@ export class Router {
   #start(): ChildProcess {
     const child = fork(CHILD, [this.#options.tiles], {
       execArgv: EXTENSION === ".ts" ? ["--import", "tsx"] : [],
+      cwd: dirname(CHILD),
       serialization: "advanced",
       stdio: ["ignore", "ignore", "inherit", "ipc"],
     });
@@ -127,6 +128,8 @@ export class Router {
     const job = this.#takeRunning();
     if (job?.mayRetry) return this.#run({ ...job, mayRetry: false });
     job?.settle({ message: "The router gave no answer." });
+    // Starting takes a moment, which the next reroute should not have to wait for.
+    this.#child = this.#start();
     this.#runNext();
   }
 

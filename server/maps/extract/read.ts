@@ -49,7 +49,7 @@ async function* readPbf(chunks: Chunks): AsyncGenerator<Element[]> {
 
 async function* readXml(chunks: Chunks): AsyncGenerator<Element[]> {
   const parser = sax.parser(true);
-  const decoder = new TextDecoder();
+  const decoder = new TextDecoder("utf-8", { fatal: true });
   const batch: Element[] = [];
   let open: Element | undefined;
   parser.onerror = (error) => {

@@ -9,6 +9,8 @@ const MAX_RESULTS = 20;
 const CELL_CAPACITY = 32;
 /** Bounds the work when most matches repeat one result, as the pieces of a long street do. */
 const MAX_CANDIDATES = 400;
+const NAMESAKES_APART_M = 150;
+const STREET_PIECES_APART_M = 1000;
 
 type Lead = { metres: number } & ({ cell: Cell } | { place: Place });
 
@@ -58,15 +60,14 @@ export function createSearch(db: Database): (text: string, near: Point) => Place
   }
 
   function search(text: string, near: Point): Place[] {
-    const found = new Map<string, Place>();
+    const found: Place[] = [];
     for (const query of matchQueries(text)) {
       for (const place of nearestFirst(query, near)) {
-        const key = identityOf(place);
-        if (!found.has(key)) found.set(key, place);
-        if (found.size === MAX_RESULTS) return [...found.values()];
+        if (!found.some((other) => isSamePlace(place, other))) found.push(place);
+        if (found.length === MAX_RESULTS) return found;
       }
     }
-    return [...found.values()];
+    return found;
   }
 
   return (text, near) => {
@@ -75,8 +76,9 @@ export function createSearch(db: Database): (text: string, near: Point) => Place
   };
 }
 
-/** A town's street is one result, however long. Two branches of a shop are two. */
-function identityOf({ kind, name, area, lat, lng }: Place): string {
-  const isSpread = kind === "street" || kind === "town" || kind === "address";
-  return JSON.stringify(isSpread ? [kind, name, area] : [kind, name, lat, lng]);
-}
+/** A town's street is one result, however long, and so is a pair of bus stops. */
+const isSamePlace = (a: Place, b: Place): boolean =>
+  a.kind === b.kind &&
+  a.name === b.name &&
+  ((a.kind === "street" && a.area !== null && a.area === b.area) ||
+    distanceM(a, b) < (a.kind === "street" ? STREET_PIECES_APART_M : NAMESAKES_APART_M));

@@ -8,14 +8,27 @@ const WHOLE_NAME = "w";
 const NAME = "n";
 const AREA = "a";
 const ADDRESS = "h";
+const WHOLE_NUMBER = "x";
 
 const MAX_TERM_LENGTH = 20;
 const MAX_WORDS = 12;
 const SPELLED_OUT: Record<string, string> = { ä: "ae", ö: "oe", ü: "ue", å: "aa", ø: "oe" };
+const SAME_WORDS = [
+  ["st", "saint", "sankt"],
+  ["ste", "sainte"],
+  ["st", "street"],
+  ["rd", "road"],
+  ["ln", "lane"],
+  ["bd", "blvd", "boulevard"],
+  ["mt", "mount"],
+  ["dr", "doktor", "doctor"],
+  ["hbf", "hauptbahnhof"],
+];
 
 /** Folds case, accents and scripts away. Each Chinese character counts as a word. */
 function toWords(text: string): string[] {
-  const folded = anyAscii(text.replace(/\p{Script=Han}/gu, " $& ")).toLowerCase();
+  const folded = anyAscii(text.replace(/\p{Script=Han}|['’]/gu, " $& ")).toLowerCase();
+  // Transliteration writes some letters as apostrophes, which do not part words.
   return (folded.replace(/['`]/g, "").match(/[a-z]+|\d+/g) ?? []).slice(0, MAX_WORDS);
 }
 
@@ -26,14 +39,19 @@ function spellingsOf(text: string): string[][] {
   return [...new Set([plain, spelled])].map(toWords).filter((words) => words.length > 0);
 }
 
+const isNumber = (word: string): boolean => /\d/.test(word);
 const wholeName = (words: string[]): string => WHOLE_NAME + words.toSorted().join("");
 const term = (role: string, word: string): string => role + word.slice(0, MAX_TERM_LENGTH);
 
 /** A beginning runs on into the next words, so that "highstreet" finds "High Street". */
 function addBeginnings(terms: Set<string>, role: string, words: string[]): void {
   words.forEach((word, index) => {
-    const run = term(role, /\d/.test(word) ? word : words.slice(index).join(""));
-    for (let end = role.length + 1; end <= run.length; end++) terms.add(run.slice(0, end));
+    if (isNumber(word)) terms.add(term(WHOLE_NUMBER, word));
+    const runOn = isNumber(word) ? word : words.slice(index).join("");
+    const others = SAME_WORDS.filter((same) => same.includes(word)).flat();
+    for (const run of [runOn, ...others].map((text) => term(role, text))) {
+      for (let end = role.length + 1; end <= run.length; end++) terms.add(run.slice(0, end));
+    }
   });
 }
 
@@ -68,11 +86,12 @@ export function matchQueries(text: string): string[] {
     );
 
   const words = spellings[0]!;
-  const streetWords = words.filter((word) => !/\d/.test(word));
+  const numbers = words.filter(isNumber).map((number) => term(WHOLE_NUMBER, number));
   // Without a number, a street's many houses would crowd out everything else.
-  const roles = streetWords.length < words.length ? [NAME, ADDRESS] : [NAME];
+  const roles = numbers.length > 0 ? [NAME, ADDRESS] : [NAME];
   return [
     inAnySpelling(wholeName),
+    ...(numbers.length > 0 ? [all([...numbers, any(roles.map(withArea))])] : []),
     any(roles.map(byName)),
     ...(words.length > 1 ? [any(roles.map(withArea))] : []),
   ];

@@ -21,26 +21,28 @@ const STAGES = [
   "Creating graph edges",
   "Building ",
   "Enhancing local graph",
-  "HierarchyBuilder",
-  "Creating shortcuts",
   "Validating",
 ];
+
+/** Far above the ids that OpenStreetMap has given out. */
+const UNUSED_ID = 2 ** 50;
 
 /** A country in the shape of a box around all the roads. */
 function borderAround({ bounds: { southWest, northEast }, country }: MapInfo): Element[] {
   const [south, north] = [Math.max(southWest.lat - 0.1, -90), Math.min(northEast.lat + 0.1, 90)];
   const [west, east] = [Math.max(southWest.lng - 0.1, -180), Math.min(northEast.lng + 0.1, 180)];
+  const id = UNUSED_ID;
   const tags = { type: "boundary", boundary: "administrative", admin_level: "2" };
   return [
-    { type: "node", id: 1, lat: south, lon: west },
-    { type: "node", id: 2, lat: south, lon: east },
-    { type: "node", id: 3, lat: north, lon: east },
-    { type: "node", id: 4, lat: north, lon: west },
-    { type: "way", id: 1, refs: [1, 2, 3, 4, 1] },
+    { type: "node", id, lat: south, lon: west },
+    { type: "node", id: id + 1, lat: south, lon: east },
+    { type: "node", id: id + 2, lat: north, lon: east },
+    { type: "node", id: id + 3, lat: north, lon: west },
+    { type: "way", id, refs: [id, id + 1, id + 2, id + 3, id] },
     {
       type: "relation",
-      id: 1,
-      members: [{ type: "way", ref: 1, role: "outer" }],
+      id,
+      members: [{ type: "way", ref: id, role: "outer" }],
       tags: { ...tags, name: countryName(country), "ISO3166-1": country },
     },
   ];
@@ -95,8 +97,9 @@ export async function buildGraph(job: GraphJob): Promise<void> {
   const options = ["--inline-config", JSON.stringify(config)];
 
   // Valhalla assumes left-hand traffic outside any whole border, and most extracts have none.
+  // The box goes in first, so that the extract's own borders win where it has them.
   await writeFile(border, toOsmXml(borderAround(info)));
-  await run(join(programs, "valhalla_build_admins"), [...options, border]);
+  await run(join(programs, "valhalla_build_admins"), [...options, border, source]);
   setDrivingSides(admin, info);
 
   let reached = 0;

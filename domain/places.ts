@@ -37,7 +37,7 @@ export const mapInfoSchema = z
 export type MapInfo = z.infer<typeof mapInfoSchema>;
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
-const ANGLE = String.raw`([+-]?${NUMBER})(?: ?°)?(?: ?(?<=[° ])(${NUMBER}) ?'(?: ?(${NUMBER}) ?")?)?`;
+const ANGLE = String.raw`([+-]?${NUMBER})(?: ?°)?(?: ?(?<=[° ])(${NUMBER})(?: ?'|(?<=° ?[\d.,]+)(?= ?[NSEWO]|$))(?: ?(${NUMBER}) ?")?)?`;
 const pairOf = (half: string): RegExp => new RegExp(`^${half}( ?[,;/] ?| ?)${half}$`, "i");
 // O is east in German.
 const PAIRS = [pairOf(`()${ANGLE}(?: ?([NSEWO]))?`), pairOf(`([NSEWO]) ?${ANGLE}()`)];
@@ -89,6 +89,13 @@ function pointInPair(text: string): Point | null {
   return { lat: lat.value, lng: lng.value };
 }
 
+const withoutLabels = (text: string): string =>
+  text
+    .replace(/[()[\]]/g, "")
+    .replace(/^((?:lng|lon).*?)[,; ]+(lat.*)$/i, "$2, $1")
+    .replace(/\b(?:lat|lng|lon)[a-z]* ?[:=]? ?/gi, "")
+    .trim();
+
 /**
  * Reads what people paste: decimal degrees with a point or a comma, degrees with minutes and
  * seconds, a `geo:` link, or a maps site's link that spells out its position. Else null.
@@ -105,8 +112,6 @@ export function parseCoordinates(pasted: string): Point | null {
     .trim();
   const link = /\b(?:geo|https?):.*/i.exec(text)?.[0];
   if (!link && text.length > MAX_QUERY_LENGTH) return null;
-  const point = link
-    ? pointInLink(link)
-    : pointInPair(text.replace(/[()[\]]|\b(?:lat|lng|lon)[a-z]* ?[:=]? ?/gi, "").trim());
+  const point = link ? pointInLink(link) : pointInPair(withoutLabels(text));
   return pointSchema.safeParse(point).data ?? null;
 }

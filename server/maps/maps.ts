@@ -99,8 +99,9 @@ export function openMaps(options: MapsOptions): Maps {
   return {
     route,
     async warm() {
-      const centre = current()?.info.centre;
-      if (centre) await route({ from: centre, to: centre, mode: "scooter" });
+      const used = current();
+      if (!used || used.router.pid) return;
+      await route({ from: used.info.centre, to: used.info.centre, mode: "scooter" });
     },
     searchPlaces(query, near) {
       const used = current();

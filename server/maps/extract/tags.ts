@@ -9,7 +9,7 @@ const OTHER_ROADS = setOf(
   "trunk trunk_link primary_link secondary_link tertiary_link living_street service road",
 );
 const NOT_STREETS = setOf("proposed construction abandoned platform bus_stop services rest_area");
-const NOT_PUBLIC = setOf("no private permit employees residents delivery");
+const NOT_PUBLIC = setOf("no private customers permit employees residents delivery");
 const TOWNS = setOf("city town village hamlet suburb quarter neighbourhood");
 const PLACE_KEYS = (
   "amenity shop tourism leisure office craft healthcare historic building place landuse " +

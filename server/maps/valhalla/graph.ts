@@ -32,6 +32,7 @@ function borderAround({ bounds: { southWest, northEast }, country }: MapInfo): E
   const [south, north] = [Math.max(southWest.lat - 0.1, -90), Math.min(northEast.lat + 0.1, 90)];
   const [west, east] = [Math.max(southWest.lng - 0.1, -180), Math.min(northEast.lng + 0.1, 180)];
   const id = UNUSED_ID;
+  // Valhalla drops a border whose `name` is France, and takes local rules from `name:en` too.
   const tags = { type: "boundary", boundary: "administrative", admin_level: "2" };
   return [
     { type: "node", id, lat: south, lon: west },
@@ -43,21 +44,22 @@ function borderAround({ bounds: { southWest, northEast }, country }: MapInfo): E
       type: "relation",
       id,
       members: [{ type: "way", ref: id, role: "outer" }],
-      tags: { ...tags, name: countryName(country), "ISO3166-1": country },
+      tags: { ...tags, name: country, "name:en": countryName(country), "ISO3166-1": country },
     },
   ];
 }
 
-/** Valhalla goes by a country's name, and misses some. Its regions follow their country. */
+/** Valhalla goes by a country's name, and misses some. A region would overrule its country. */
 function setDrivingSides(adminFile: string, { country }: MapInfo): void {
-  const db = new Database(adminFile);
-  db.prepare(
-    `UPDATE admins SET drive_on_right = coalesce(
-       (SELECT iso_code FROM admins AS country
-        WHERE country.rowid = coalesce(admins.parent_admin, admins.rowid) AND admin_level = 2),
-       ?) NOT IN (SELECT value FROM json_each(?))`,
-  ).run(country, JSON.stringify(LEFT_HAND_COUNTRIES));
+  const db = new Database(adminFile).exec("DELETE FROM admins WHERE admin_level != 2");
+  const { changes } = db
+    .prepare(
+      `UPDATE admins
+       SET drive_on_right = coalesce(iso_code, ?) NOT IN (SELECT value FROM json_each(?))`,
+    )
+    .run(country, JSON.stringify(LEFT_HAND_COUNTRIES));
   db.close();
+  if (changes === 0) throw new ImportError(`Valhalla does not take ${country} as a country.`);
 }
 
 async function run(program: string, args: string[], onLine: (line: string) => void = () => {}) {

@@ -49,6 +49,7 @@ export const frameSchema = z
     fixAt: isoTimeSchema.describe("Take what was ridden since this time off every distance"),
     validUntil: isoTimeSchema,
     state: frameStateSchema,
+    routeRevision: z.int().optional().describe("Changes with the route, whose steps start anew"),
     unit: distanceUnitSchema,
     language: languageSchema,
     speedKmh: z.number().nullable(),

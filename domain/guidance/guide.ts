@@ -1,0 +1,240 @@
+import { bearingDeg, distanceM, type Point } from "../geo";
+import { SECOND } from "../time";
+import type { TravelMode, TripPosition } from "../trips";
+import { Escort } from "./escort";
+import type { Frame, FrameState, Manoeuvre } from "./frame";
+import { isPassed } from "./passing";
+import { secondsLeft, speedLimitAt, type Route } from "./route";
+import { Tracker, type GuideFix, type Start } from "./tracker/tracker";
+
+/** What a frame says about the way, with `fixAt` on the server's clock. */
+export interface Guidance extends Pick<
+  Frame,
+  "state" | "speedKmh" | "remainingM" | "remainingS" | "speedLimitKmh" | "manoeuvres" | "beeline"
+> {
+  fixAt: number;
+  routeRevision?: number;
+}
+
+export interface Plan {
+  /** Without one, the guide points at the destination and asks for a route as the rider moves. */
+  route: Route | null;
+  to: Point;
+  mode: TravelMode;
+}
+
+/** Small plain data. Stored with the route, it lets another guide go on at the same step. */
+export interface Progress extends Start {
+  /** Manoeuvres before this step are done with. */
+  step: number;
+  routeRevision: number;
+  /** Whether the rider has been on this route at all. */
+  hasJoined: boolean;
+  hasArrived: boolean;
+}
+
+export interface RerouteRequest {
+  from: Point;
+  headingDeg: number | null;
+}
+
+/** A fix that is less accurate than a city block cannot tell one street from the next. */
+const USABLE_ACCURACY_M = 60;
+/** Outlasts one lost report. */
+const WEAK_AFTER_MS = 12 * SECOND;
+/** A route that starts further away than this has to be reached first. */
+const JOINED_WITHIN_M = 40;
+const ARRIVED_WITHIN_M = { moving: 15, standing: 30 };
+/** This near the end, coming close to it counts as arriving even from off the route. */
+const LAST_STRETCH_M = 150;
+/** Asking again from the same place would only give the same route. */
+const ASK_AGAIN_AFTER_M = 50;
+/** The wait doubles with each request, until a route has been followed for a while. */
+const BACK_OFF_MS = { first: 4 * SECOND, longest: 32 * SECOND };
+const SETTLED_AFTER_M = 150;
+/** Enough for a frame's whole life, even through close turns. */
+const MANOEUVRES_AHEAD = 5;
+
+/** The progress of a trip that begins at `from`. */
+export function setOff(route: Route | null, from: Point, at: number): Progress {
+  const hasJoined = route !== null && distanceM(from, route.line[0]!) <= JOINED_WITHIN_M;
+  const start = { at, point: { lat: from.lat, lng: from.lng }, speedKmh: null };
+  const alongM = hasJoined ? 0 : null;
+  return { ...start, alongM, step: 0, routeRevision: 1, hasJoined, hasArrived: false };
+}
+
+/** One trip's state machine. It does no I/O and has no clock: times are the server's, passed in. */
+export class Guide {
+  route: Route | null;
+  routeRevision: number;
+  private tracker: Tracker;
+  /** An index into the route's steps. It only rises while the rider stays on the route. */
+  private next: number;
+  private hasJoined: boolean;
+  private hasArrived: boolean;
+  private hasNoRoute: boolean;
+  private readonly escort = new Escort();
+  private readonly lastAt = { vehicle: -Infinity, phone: -Infinity };
+  private asked: Start;
+  private isAsking = false;
+  private requests = 0;
+  private mayAskAt = -Infinity;
+
+  constructor(
+    private readonly plan: Plan,
+    progress: Progress,
+  ) {
+    this.route = plan.route;
+    this.routeRevision = progress.routeRevision;
+    this.tracker = new Tracker(plan.route, plan.mode, progress);
+    this.next = Math.max(0, plan.route?.steps.findIndex(({ step }) => step >= progress.step) ?? 0);
+    this.hasJoined = progress.hasJoined;
+    this.hasArrived = progress.hasArrived;
+    this.hasNoRoute = plan.route === null;
+    this.asked = progress;
+  }
+
+  get position(): TripPosition {
+    return this.tracker.position;
+  }
+
+  get progress(): Progress {
+    const { at, alongM, isOffRoute, speedKmh, position } = this.tracker;
+    return {
+      at,
+      point: { lat: position.lat, lng: position.lng },
+      alongM: isOffRoute ? null : alongM,
+      speedKmh,
+      step: this.route?.steps[this.next]?.step ?? 0,
+      routeRevision: this.routeRevision,
+      hasJoined: this.hasJoined,
+      hasArrived: this.hasArrived,
+    };
+  }
+
+  /** False for a fix that is old, repeated, or from a phone that is not with the vehicle. */
+  takeFix(given: GuideFix): boolean {
+    if (this.hasArrived || given.at <= this.lastAt[given.source]) return false;
+    this.lastAt[given.source] = given.at;
+    const fix = (given.accuracyM ?? 0) > USABLE_ACCURACY_M ? { ...given, point: null } : given;
+    this.escort.take(fix);
+    if (fix.source === "phone" && !this.escort.isPhoneAboard) return false;
+
+    const { tracker } = this;
+    const wasOffRoute = tracker.isOffRoute;
+    tracker.take(fix);
+    if (!tracker.isOffRoute) this.followRoute(wasOffRoute);
+    this.hasArrived = tracker.seenAt === fix.at && this.isAtEnd();
+    return true;
+  }
+
+  /** Call it after each fix. Answer a request with `takeRoute` or `routingFailed`. */
+  askForRoute(now: number): RerouteRequest | null {
+    const { tracker } = this;
+    const isNeeded = tracker.isOffRoute && tracker.isMoving && !this.hasArrived;
+    if (!isNeeded || this.isAsking || now < this.mayAskAt || this.isWeak(now)) return null;
+    const { headingDeg, ...from } = tracker.position;
+    const mustMoveOn = this.requests > 0 || !this.hasJoined;
+    if (mustMoveOn && distanceM(from, this.asked.point) < ASK_AGAIN_AFTER_M) return null;
+    this.isAsking = true;
+    this.asked = { at: tracker.at, point: from, alongM: null, speedKmh: tracker.speedKmh };
+    this.mayAskAt = now + Math.min(BACK_OFF_MS.longest, BACK_OFF_MS.first * 2 ** this.requests++);
+    return { from, headingDeg };
+  }
+
+  /** False when the route is no longer wanted: the rider has arrived, or is back on the old one. */
+  takeRoute(route: Route): boolean {
+    this.isAsking = false;
+    if (this.hasArrived || !this.tracker.isOffRoute) return false;
+    const { alongM, hasJoined } = setOff(route, this.asked.point, this.asked.at);
+    this.tracker = new Tracker(route, this.plan.mode, { ...this.asked, alongM }, this.tracker);
+    this.route = route;
+    this.routeRevision++;
+    this.next = 0;
+    this.hasJoined = hasJoined;
+    this.hasNoRoute = false;
+    return true;
+  }
+
+  /** The old route stays. `no_route` is the router's own answer; `unavailable` is no answer. */
+  routingFailed(cause: "no_route" | "unavailable"): void {
+    this.isAsking = false;
+    if (cause === "no_route" && this.tracker.isOffRoute) this.hasNoRoute = true;
+  }
+
+  stateAt(now: number): FrameState {
+    if (this.hasArrived) return "arrived";
+    if (this.isWeak(now)) return "weak_gps";
+    if (!this.tracker.isOffRoute) return "guiding";
+    if (this.hasNoRoute) return "no_route";
+    return this.hasJoined ? "rerouting" : "proceed_to_route";
+  }
+
+  guidanceAt(now: number): Guidance {
+    const { route, tracker } = this;
+    const state = this.stateAt(now);
+    const guidance: Guidance = {
+      state,
+      fixAt: tracker.at,
+      routeRevision: this.routeRevision,
+      speedKmh: Math.round(tracker.speedKmh),
+      remainingM: state === "arrived" ? 0 : null,
+      remainingS: state === "arrived" ? 0 : null,
+      speedLimitKmh: null,
+      manoeuvres: [],
+    };
+    if (route && (state === "guiding" || state === "proceed_to_route")) {
+      const alongM = Math.max(0, tracker.alongM);
+      guidance.remainingM = Math.max(0, Math.round(route.distanceM - alongM));
+      guidance.remainingS = Math.round(secondsLeft(route, alongM));
+      if (state === "proceed_to_route") guidance.beeline = this.beelineTo(route.line[0]!);
+      else {
+        guidance.speedLimitKmh = speedLimitAt(route, alongM);
+        guidance.manoeuvres = this.manoeuvresAhead(route, alongM);
+      }
+    }
+    if (state === "no_route") guidance.beeline = this.beelineTo(this.plan.to);
+    return guidance;
+  }
+
+  private isWeak(now: number): boolean {
+    return now - this.tracker.seenAt > WEAK_AFTER_MS;
+  }
+
+  private followRoute(hasRejoined: boolean): void {
+    const { alongM, speedKmh } = this.tracker;
+    const steps = this.route?.steps ?? [];
+    if (hasRejoined) this.next = 0;
+    for (let step = steps[this.next]; step && isPassed(step, step.atM - alongM, speedKmh);) {
+      step = steps[++this.next];
+    }
+    this.hasJoined = true;
+    this.hasNoRoute = false;
+    if (alongM > SETTLED_AFTER_M) this.requests = 0;
+  }
+
+  private isAtEnd(): boolean {
+    const { route, tracker } = this;
+    const withinM = ARRIVED_WITHIN_M[tracker.isMoving ? "moving" : "standing"];
+    const leftM = route ? route.distanceM - tracker.alongM : 0;
+    if (!tracker.isOffRoute) return leftM <= withinM;
+    const end = route?.line.at(-1) ?? this.plan.to;
+    return leftM <= LAST_STRETCH_M && distanceM(tracker.position, end) <= ARRIVED_WITHIN_M.standing;
+  }
+
+  private manoeuvresAhead({ steps }: Route, alongM: number): Manoeuvre[] {
+    return steps.slice(this.next, this.next + MANOEUVRES_AHEAD).map((step) => {
+      // eslint-disable-next-line @typescript-eslint/no-unused-vars
+      const { atM, atS, ...manoeuvre } = step;
+      return { ...manoeuvre, metres: Math.round(atM - alongM) };
+    });
+  }
+
+  private beelineTo(target: Point): Frame["beeline"] {
+    const { position } = this.tracker;
+    return {
+      bearingDeg: Math.round(bearingDeg(position, target)) % 360,
+      metres: Math.round(distanceM(position, target)),
+    };
+  }
+}

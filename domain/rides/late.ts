@@ -1,0 +1,94 @@
+import { COMMAND_TIMEOUT_MS } from "../commands";
+import { NOWHERE, withFix } from "../telemetry/position";
+import { record, SILENCE_MS, type Sample, type Stretch, type Trace } from "./recorder";
+
+/** A ride as it is stored. A deleted one has no samples. */
+export interface KnownRide extends Stretch {
+  isDeleted: boolean;
+}
+
+/** An `ignition_on` that the unit did not refuse. */
+export interface Ignition {
+  userId: string;
+  at: number;
+}
+
+/** A ride after the late samples, and the known rides that begin in it. */
+export interface RedoneRide<Known> extends Stretch {
+  origins: Known[];
+}
+
+interface Step<Known> extends Sample {
+  isLate?: boolean;
+  begins?: Known;
+}
+
+/** Empty samples that record as a ride of the same span. */
+function standInsFor({ riderId, startedAt, lastAt, running }: Trace): Sample[] {
+  const empty = { riderId, fix: null, speedKmh: null, batteryPct: null };
+  const samples: Sample[] = [];
+  for (let at = startedAt; at <= lastAt; at += SILENCE_MS / 2) {
+    samples.push({ ...empty, at, running: true });
+  }
+  return [...samples, { ...empty, at: lastAt, running }];
+}
+
+/** Late fixes were checked against nothing when they came. Now they have neighbours. */
+function dropJumps(steps: Step<unknown>[]): void {
+  let whereabouts = NOWHERE;
+  for (const step of steps) {
+    if (!step.fix) continue;
+    whereabouts = withFix(whereabouts, step.fix);
+    if (step.isLate && whereabouts.doubted) step.fix = null;
+  }
+}
+
+function ignitionNear(ignitions: readonly Ignition[], at: number): Ignition | undefined {
+  const apart = (ignition: Ignition): number => Math.abs(ignition.at - at);
+  const near = ignitions.filter((ignition) => apart(ignition) <= COMMAND_TIMEOUT_MS);
+  return near.sort((a, b) => apart(a) - apart(b))[0];
+}
+
+/** The rider is settled where the engine starts, which a late sample may have moved. */
+function nameRiders(steps: Step<unknown>[], ignitions: readonly Ignition[], ownerId: string): void {
+  let riderId: string | null = null;
+  let lastAt = -Infinity;
+  for (const step of steps) {
+    if (step.running === false || step.at - lastAt >= SILENCE_MS) riderId = null;
+    lastAt = step.at;
+    if (!step.running) continue;
+    if (riderId === null) {
+      riderId = step.riderId ?? ignitionNear(ignitions, step.at)?.userId ?? ownerId;
+    } else if (step.begins && step.riderId === ignitionNear(ignitions, step.at)?.userId) {
+      riderId = step.riderId;
+    }
+    step.riderId = riderId;
+  }
+}
+
+/** Records `known` rides, oldest first, again with the `late` samples in their places. */
+export function redoRides<Known extends KnownRide>(
+  known: readonly Known[],
+  late: readonly Sample[],
+  { ignitions, ownerId }: { ignitions: readonly Ignition[]; ownerId: string },
+): RedoneRide<Known>[] {
+  const stored = known.flatMap((ride) =>
+    (ride.isDeleted ? standInsFor(ride.trace) : ride.samples).map((sample, index): Step<Known> => ({
+      ...sample,
+      begins: index === 0 ? ride : undefined,
+    })),
+  );
+  const isInDeleted = ({ at }: Sample): boolean =>
+    known.some(({ isDeleted, trace }) => isDeleted && trace.startedAt <= at && at <= trace.lastAt);
+  const added = late
+    .filter((sample) => !isInDeleted(sample))
+    .map((sample): Step<Known> => ({ ...sample, isLate: true }));
+
+  const steps = [...stored, ...added].sort((a, b) => a.at - b.at);
+  dropJumps(steps);
+  nameRiders(steps, ignitions, ownerId);
+  return record(null, steps, ownerId).map((ride) => ({
+    ...ride,
+    origins: ride.samples.flatMap(({ begins }) => begins ?? []),
+  }));
+}

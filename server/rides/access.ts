@@ -1,0 +1,45 @@
+import { allows } from "@svr/domain/access";
+import type { SelectQueryBuilder } from "kysely";
+import { ProblemError } from "../problem";
+import type { Db } from "../store/store";
+import type { Tables } from "../store/tables";
+import type { Tx } from "../store/transaction";
+import { lockedStandingOf, requiring, standingOf, type Standing } from "../vehicles/access";
+import type { RideRow } from "./tables";
+
+/** The owner sees all of a vehicle's rides, and a guest their own. */
+export function ridesSeenBy(
+  db: Db,
+  standing: Standing,
+): SelectQueryBuilder<Tables, "rides", RideRow> {
+  const { vehicle, userId, access } = requiring("viewRides", standing);
+  const rides = db
+    .selectFrom("rides")
+    .selectAll()
+    .where("vehicleId", "=", vehicle.id)
+    .where("status", "in", ["recording", "completed"]);
+  return allows(access, "history") ? rides : rides.where("riderId", "=", userId);
+}
+
+const notFound = (): Error => new ProblemError("not_found");
+
+async function find(
+  db: Db,
+  id: string,
+  standingAt: (vehicleId: string) => Promise<Standing>,
+): Promise<RideRow> {
+  const { vehicleId } = await db
+    .selectFrom("rides")
+    .select("vehicleId")
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(notFound);
+  const seen = ridesSeenBy(db, await standingAt(vehicleId));
+  return seen.where("id", "=", id).executeTakeFirstOrThrow(notFound);
+}
+
+export const findRide = (db: Db, userId: string, id: string, now: number): Promise<RideRow> =>
+  find(db, id, (vehicleId) => standingOf(db, userId, vehicleId, now));
+
+/** Locks the vehicle's device, so that no report changes the ride before the commit. */
+export const lockRide = (tx: Tx, userId: string, id: string): Promise<RideRow> =>
+  find(tx.db, id, (vehicleId) => lockedStandingOf(tx, userId, vehicleId));

@@ -1,0 +1,144 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { COMMAND_TIMEOUT_MS } from "@svr/domain/commands";
+import { redoRides, type Ignition, type KnownRide, type RedoneRide } from "@svr/domain/rides/late";
+import { sampleOf, SILENCE_MS, type Sample } from "@svr/domain/rides/recorder";
+import { HOUR } from "@svr/domain/time";
+import type { Services, VehicleReadings } from "../feature";
+import { newId } from "../store/ids";
+import type { VehicleRow } from "../store/tables";
+import type { Tx } from "../store/transaction";
+import { lockDevices } from "../vehicles/device-state";
+import { pack, readSamples, unpack, type PackedSample } from "./samples";
+import { learnRange, newRide, NO_POINTS, saveRides, traceOf, type RideBase } from "./save";
+import type { RideRow } from "./tables";
+
+/** One transaction takes this much of a backlog, so that it never holds up a command for long. */
+const SPAN_AT_ONCE_MS = HOUR;
+
+type StoredRide = KnownRide & { row: RideRow };
+
+/**
+ * A late report can lengthen, split or join rides, which means recording them again. The sweep
+ * does that once for all that have gathered, so here they are only put by.
+ */
+export async function putByLate(tx: Tx, batch: VehicleReadings[]): Promise<void> {
+  const rows = batch.flatMap(({ vehicle, readings }) =>
+    readings
+      .filter(({ late }) => late)
+      .map((reading) => ({
+        id: newId(),
+        vehicleId: vehicle.id,
+        at: reading.at,
+        sample: JSON.stringify(pack(sampleOf(reading, vehicle.ownerId))),
+      })),
+  );
+  if (rows.length > 0) await tx.db.insertInto("lateSamples").values(rows).execute();
+}
+
+async function takeOldestLate(tx: Tx, vehicleId: string): Promise<Sample[]> {
+  const oldest = tx.db
+    .selectFrom("lateSamples")
+    .select((eb) => eb(eb.fn.min<number>("at"), "+", SPAN_AT_ONCE_MS).as("until"))
+    .where("vehicleId", "=", vehicleId);
+  const rows = await tx.db
+    .deleteFrom("lateSamples")
+    .where("vehicleId", "=", vehicleId)
+    .where("at", "<", oldest)
+    .returningAll()
+    .execute();
+  return rows
+    .sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1))
+    .map(({ sample }) => unpack(JSON.parse(sample) as PackedSample, null));
+}
+
+/** The rides that reach into the span, oldest first, and whether one follows them. */
+async function ridesAround(
+  { db }: Tx,
+  vehicleId: string,
+  [from, to]: [number, number],
+): Promise<{ known: StoredRide[]; hasLater: boolean }> {
+  const rides = db.selectFrom("rides").selectAll().where("vehicleId", "=", vehicleId);
+  const before = rides.where("startedAt", "<", from).orderBy("startedAt", "desc");
+  const within = rides.where("startedAt", ">=", from).where("startedAt", "<=", to);
+  const rows = [
+    ...(await before.orderBy("id", "desc").limit(1).execute()).filter((row) => row.lastAt >= from),
+    ...(await within.orderBy("startedAt").orderBy("id").execute()),
+  ];
+  const known: StoredRide[] = [];
+  for (const row of rows) {
+    const samples = await readSamples(db, row);
+    known.push({ row, trace: traceOf(row), samples, isDeleted: row.status === "deleted" });
+  }
+  const later = await rides.where("startedAt", ">", to).limit(1).execute();
+  return { known, hasLater: later.length > 0 };
+}
+
+const ignitionsIn = (tx: Tx, vehicleId: string, from: number, to: number): Promise<Ignition[]> =>
+  tx.db
+    .selectFrom("commands")
+    .innerJoin("users", "users.id", "commands.actorId")
+    .select(["actorId as userId", "commands.createdAt as at"])
+    .where("vehicleId", "=", vehicleId)
+    .where("commands.createdAt", ">=", from - COMMAND_TIMEOUT_MS)
+    .where("commands.createdAt", "<=", to + COMMAND_TIMEOUT_MS)
+    .where("type", "=", "ignition_on")
+    .where("status", "!=", "failed")
+    .execute();
+
+/** A ride keeps the ID and name that people have seen, and a deleted one stays deleted. */
+function baseFor({ origins }: RedoneRide<StoredRide>, vehicleId: string): RideBase {
+  const rows = origins.map(({ row }) => row);
+  const kept =
+    rows.find(({ status }) => status === "completed") ??
+    rows.find(({ status }) => status === "deleted") ??
+    rows[0];
+  if (!kept) return newRide(vehicleId);
+  return { ...kept, ...NO_POINTS, name: rows.find(({ name }) => name)?.name ?? null };
+}
+
+/** Takes the vehicle's oldest late samples, and gives the time up to which none is left. */
+async function workIn(tx: Tx, { id: vehicleId, deviceId, ownerId }: VehicleRow): Promise<number> {
+  await lockDevices(tx, [deviceId]);
+  const late = await takeOldestLate(tx, vehicleId);
+  if (late.length === 0) return Infinity;
+  const [from, to] = [late[0]!.at - SILENCE_MS, late.at(-1)!.at + SILENCE_MS];
+  const { known, hasLater } = await ridesAround(tx, vehicleId, [from, to]);
+  const ignitions = await ignitionsIn(
+    tx,
+    vehicleId,
+    Math.min(from, known[0]?.trace.startedAt ?? from),
+    to,
+  );
+  const redone = redoRides(known, late, { ignitions, ownerId });
+
+  const oldIds = known.map(({ row }) => row.id);
+  if (oldIds.length > 0) await tx.db.deleteFrom("rides").where("id", "in", oldIds).execute();
+  await saveRides(
+    tx,
+    redone.map((ride, index) => ({
+      ...ride,
+      base: baseFor(ride, vehicleId),
+      isFollowed: hasLater || index < redone.length - 1,
+    })),
+  );
+  await learnRange(tx, [vehicleId]);
+  return late.at(-1)!.at;
+}
+
+export async function workInLate({ db, transact }: Services): Promise<void> {
+  const waiting = db
+    .selectFrom("lateSamples")
+    .select(({ fn }) => ["vehicleId", fn.max<number>("at").as("newestAt")])
+    .groupBy("vehicleId")
+    .as("waiting");
+  const vehicles = await db
+    .selectFrom(waiting)
+    .innerJoin("vehicles", "vehicles.id", "waiting.vehicleId")
+    .selectAll("vehicles")
+    .select("newestAt")
+    .execute();
+  for (const { newestAt, ...vehicle } of vehicles) {
+    // The embedded store answers without yielding, so a long backlog would starve the sockets.
+    while ((await transact((tx) => workIn(tx, vehicle))) < newestAt) await nextTurn();
+  }
+}

@@ -1,0 +1,49 @@
+import type { Sample } from "@svr/domain/rides/recorder";
+import type { Db } from "../store/store";
+import type { RideRow } from "./tables";
+
+export const SAMPLES_PER_PART = 12;
+
+type Maybe = number | null;
+export type PackedSample = [
+  at: number,
+  running: boolean | null,
+  speedKmh: Maybe,
+  batteryPct: Maybe,
+  fix?: [lat: number, lng: number, accuracyM: Maybe],
+];
+
+export const pack = ({ at, running, speedKmh, batteryPct, fix }: Sample): PackedSample =>
+  fix
+    ? [at, running, speedKmh, batteryPct, [fix.lat, fix.lng, fix.accuracyM]]
+    : [at, running, speedKmh, batteryPct];
+
+export function unpack(packed: PackedSample, riderId: string | null): Sample {
+  const [at, running, speedKmh, batteryPct, place] = packed;
+  const fix = place ? { at, lat: place[0], lng: place[1], accuracyM: place[2] } : null;
+  return { at, running, riderId, fix, speedKmh, batteryPct };
+}
+
+/** The ride's samples from index `from` up to `to`, or all of them. */
+export async function readSamples(
+  db: Db,
+  ride: RideRow,
+  from = 0,
+  to = Infinity,
+): Promise<Sample[]> {
+  const firstPart = Math.min(ride.parts, Math.floor(from / SAMPLES_PER_PART));
+  const endPart = Math.min(ride.parts, Math.ceil(to / SAMPLES_PER_PART));
+  const parts = await db
+    .selectFrom("ridePoints")
+    .select("samples")
+    .where("rideId", "=", ride.id)
+    .where("part", ">=", firstPart)
+    .where("part", "<", endPart)
+    .orderBy("part")
+    .execute();
+  const skipped = firstPart * SAMPLES_PER_PART;
+  return [...parts.map(({ samples }) => samples), ride.tail]
+    .flatMap((json) => JSON.parse(json) as PackedSample[])
+    .slice(from - skipped, to - skipped)
+    .map((packed) => unpack(packed, ride.riderId));
+}

@@ -1,0 +1,115 @@
+import { RIDES_TO_LEARN_FROM } from "@svr/domain/range";
+import { batteryUsedBy, deadlineOf, isWorthKeeping, outlineOf } from "@svr/domain/rides/recorder";
+import type { Stretch, Trace } from "@svr/domain/rides/recorder";
+import { MAX_REPORT_AGE_MS } from "@svr/domain/telemetry/report";
+import { sql } from "kysely";
+import { newId } from "../store/ids";
+import type { Tx } from "../store/transaction";
+import { pack, SAMPLES_PER_PART, type PackedSample } from "./samples";
+import type { RideRow, RideTables } from "./tables";
+
+/** Keeps a statement's parameters under both stores' limits. */
+const ROWS_PER_INSERT = 1000;
+
+type Part = RideTables["ridePoints"];
+type Progress = Omit<Trace, "riderId" | "startedAt" | "lastAt" | "distanceM">;
+
+/** What a ride's row keeps from one save to the next. */
+export type RideBase = Pick<RideRow, "id" | "vehicleId" | "name" | "status" | "parts" | "tail">;
+
+export interface RideChange extends Stretch {
+  base: RideBase;
+  /** The vehicle has begun a later ride, so this one is over whatever the time. */
+  isFollowed: boolean;
+}
+
+export const NO_POINTS = { parts: 0, tail: "[]" };
+
+export const newRide = (vehicleId: string): RideBase => ({
+  id: newId(),
+  vehicleId,
+  name: null,
+  status: "recording",
+  ...NO_POINTS,
+});
+
+export function traceOf({ riderId, startedAt, lastAt, distanceM, progress }: RideRow): Trace {
+  return Object.assign(JSON.parse(progress) as Progress, { riderId, startedAt, lastAt, distanceM });
+}
+
+function fateOf(change: RideChange, now: number): Pick<RideRow, "status" | "dueAt"> {
+  const endsAt = deadlineOf(change.trace);
+  const beyondReachAt = endsAt + MAX_REPORT_AGE_MS;
+  if (change.base.status === "deleted") return { status: "deleted", dueAt: beyondReachAt };
+  if (now < endsAt && !change.isFollowed) return { status: "recording", dueAt: endsAt };
+  if (isWorthKeeping(change.trace)) return { status: "completed", dueAt: null };
+  return { status: "too_short", dueAt: beyondReachAt };
+}
+
+/** Gives the ride's new row, and adds the parts that its samples have filled to `filled`. */
+function rowAfter(change: RideChange, now: number, filled: Part[]): RideRow {
+  const { id, vehicleId, name, status } = change.base;
+  const trace = status === "deleted" ? outlineOf(change.trace) : change.trace;
+  const { riderId, startedAt, lastAt, distanceM, ...progress } = trace;
+  const tail = JSON.parse(change.base.tail) as PackedSample[];
+  let { parts } = change.base;
+  for (const sample of status === "deleted" ? [] : change.samples) {
+    if (tail.push(pack(sample)) < SAMPLES_PER_PART) continue;
+    filled.push({ rideId: id, part: parts++, samples: JSON.stringify(tail.splice(0)) });
+  }
+  return {
+    id,
+    vehicleId,
+    riderId,
+    name,
+    ...fateOf(change, now),
+    startedAt,
+    lastAt,
+    distanceM,
+    usedPct: batteryUsedBy(trace),
+    parts,
+    progress: JSON.stringify(progress),
+    tail: JSON.stringify(tail),
+  };
+}
+
+/** Sets each vehicle's km per percent: the totals of its last rides that used any battery. */
+export async function learnRange(tx: Tx, vehicleIds: string[]): Promise<void> {
+  const kmPerPct = sql<number | null>`(
+    select sum("distanceM") / 1000 / sum("usedPct") from (
+      select "distanceM", "usedPct" from "rides"
+      where "vehicleId" = "vehicles"."id" and "status" = 'completed' and "usedPct" > 0
+      order by "startedAt" desc limit ${RIDES_TO_LEARN_FROM}
+    ) as "recent")`;
+  await tx.db.updateTable("vehicles").set({ kmPerPct }).where("id", "in", vehicleIds).execute();
+}
+
+/** Stores rides of any number of locked vehicles, in at most three statements as a rule. */
+export async function saveRides(tx: Tx, changes: RideChange[]): Promise<void> {
+  if (changes.length === 0) return;
+  const parts: Part[] = [];
+  const rows = changes.map((change) => rowAfter(change, tx.now(), parts));
+  await tx.db
+    .insertInto("rides")
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.column("id").doUpdateSet(({ ref }) => ({
+        status: ref("excluded.status"),
+        lastAt: ref("excluded.lastAt"),
+        dueAt: ref("excluded.dueAt"),
+        distanceM: ref("excluded.distanceM"),
+        usedPct: ref("excluded.usedPct"),
+        parts: ref("excluded.parts"),
+        progress: ref("excluded.progress"),
+        tail: ref("excluded.tail"),
+      })),
+    )
+    .execute();
+  while (parts.length > 0) {
+    await tx.db.insertInto("ridePoints").values(parts.splice(0, ROWS_PER_INSERT)).execute();
+  }
+  const vehicleIds = rows
+    .filter((row, index) => [row.status, changes[index]?.base.status].includes("completed"))
+    .map(({ vehicleId }) => vehicleId);
+  if (vehicleIds.length > 0) await learnRange(tx, vehicleIds);
+}

@@ -1,0 +1,34 @@
+import { z } from "zod";
+import { alertTypeSchema, type AlertType } from "./accounts";
+import { isoTimeSchema } from "./time";
+
+export const alertStatusSchema = z.enum(["open", "resolved"]);
+
+export const alertSchema = z
+  .object({
+    id: z.string(),
+    vehicleId: z.string(),
+    vehicleName: z.string(),
+    type: alertTypeSchema,
+    severity: z.enum(["info", "critical"]),
+    status: alertStatusSchema,
+    lat: z.number().nullable(),
+    lng: z.number().nullable(),
+    accuracyM: z.number().nullable(),
+    positionAt: isoTimeSchema.nullable().describe("Not `createdAt` when the report had no fix"),
+    street: z.string().nullable().describe("The nearest street in the server's map"),
+    batteryPct: z.number().nullable(),
+    muted: z.boolean().describe("The caller wants no notification for this type"),
+    createdAt: isoTimeSchema.describe("When it happened, which a late report puts in the past"),
+    resolvedAt: isoTimeSchema.nullable(),
+    resolvedBy: z.string().nullable(),
+  })
+  .meta({ id: "Alert", description: "A position that is unknown or withheld is null" });
+export type Alert = z.infer<typeof alertSchema>;
+
+export const alertChangesSchema = z.object({
+  status: z.string().trim().toLowerCase().pipe(z.literal("resolved")),
+});
+
+export const severityOf = (type: AlertType): Alert["severity"] =>
+  type === "low_battery" ? "info" : "critical";

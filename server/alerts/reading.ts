@@ -1,0 +1,78 @@
+import { allows } from "@svr/domain/access";
+import type { User } from "@svr/domain/accounts";
+import type { Alert } from "@svr/domain/alerts";
+import type { SelectQueryBuilder } from "kysely";
+import type { Services } from "../feature";
+import { ProblemError } from "../problem";
+import type { Db } from "../store/store";
+import type { Tables } from "../store/tables";
+import { requiring, stakesOf, standingFrom, standingOf } from "../vehicles/access";
+import type { AlertRow } from "./tables";
+import { alertView, type Reader } from "./views";
+
+const MOST_CAUGHT_UP = 100;
+
+export async function readerOf(
+  db: Db,
+  user: User,
+  vehicleId: string,
+  now: number,
+): Promise<Reader> {
+  const standing = await standingOf(db, user.id, vehicleId, now);
+  if (!allows(standing.access, "history")) requiring("status", standing);
+  return { ...standing, user };
+}
+
+/** The owner sees all of a vehicle's alerts, and a guest those that they were told of. */
+export function alertsSeenBy(
+  db: Db,
+  { user, vehicle, access }: Reader,
+): SelectQueryBuilder<Tables, "alerts", AlertRow> {
+  const alerts = db.selectFrom("alerts").selectAll().where("vehicleId", "=", vehicle.id);
+  const told = db.selectFrom("alertRecipients").select("alertId").where("userId", "=", user.id);
+  return allows(access, "history") ? alerts : alerts.where("id", "in", told);
+}
+
+const notFound = (): Error => new ProblemError("not_found");
+
+export async function findAlert(
+  db: Db,
+  user: User,
+  id: string,
+  now: number,
+): Promise<{ alert: AlertRow; reader: Reader }> {
+  const { vehicleId } = await db
+    .selectFrom("alerts")
+    .select("vehicleId")
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(notFound);
+  const reader = await readerOf(db, user, vehicleId, now);
+  const seen = alertsSeenBy(db, reader).where("id", "=", id);
+  return { alert: await seen.executeTakeFirstOrThrow(notFound), reader };
+}
+
+/** The newest alerts that the user was told of after `afterId`, oldest first. */
+export async function alertsSince(
+  { db, clock, maps }: Services,
+  user: User,
+  afterId: string,
+): Promise<Alert[]> {
+  const now = clock.now();
+  const readers = new Map<string, Reader>();
+  for (const stake of await stakesOf(db, user.id, now)) {
+    const standing = standingFrom(user.id, stake, now);
+    if (allows(standing.access, "status")) readers.set(stake.vehicle.id, { ...standing, user });
+  }
+  if (readers.size === 0) return [];
+  const rows = await db
+    .selectFrom("alertRecipients")
+    .innerJoin("alerts", "alerts.id", "alertRecipients.alertId")
+    .selectAll("alerts")
+    .where("userId", "=", user.id)
+    .where("alertId", ">", afterId)
+    .where("vehicleId", "in", [...readers.keys()])
+    .orderBy("alertId", "desc")
+    .limit(MOST_CAUGHT_UP)
+    .execute();
+  return rows.reverse().map((row) => alertView(row, readers.get(row.vehicleId)!, maps));
+}

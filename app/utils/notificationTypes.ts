@@ -1,0 +1,26 @@
+export type NotificationPermission = "granted" | "denied" | "undetermined";
+
+export interface LocalNotification {
+  /** A notification with the same ID takes this one's place. */
+  id: string;
+  title: string;
+  body: string;
+  /** Shown at once and with sound, on Android's own channel for safety alerts. */
+  critical?: boolean;
+  /** Adds the Navigate button. */
+  navigable?: boolean;
+  /** Comes back with a tap. */
+  data?: Record<string, unknown>;
+}
+
+export interface NotificationTap {
+  action: "open" | "navigate";
+  data: Record<string, unknown>;
+}
+
+/** Words that the system shows on our behalf, in the user's language. */
+export interface NotificationLabels {
+  criticalChannel: string;
+  otherChannel: string;
+  navigate: string;
+}

@@ -40,8 +40,8 @@ const LANE_VARIANCE = 2 ** 2;
 const FRESH_SHARE = 0.03;
 /** A fix that a newer one has overtaken by more than this says too little about now. */
 const MAX_LATE_S = 3;
-/** "Off route" takes the arrow away, so it needs long odds; so does giving the arrow back. */
-const SURE_OFF = 0.98;
+/** A needless "Rerouting" is about four times as bad as a wrong turn noticed one fix later. */
+const SURE_OFF = 0.8;
 const SURE_ON = 0.9;
 /** Ways back are looked for once the rider is this likely to be off the route. */
 const MAYBE_OFF = 0.3;

@@ -29,9 +29,15 @@ const NO_ACCESS: SeatRights = {
 };
 
 export async function readSeat(db: Db, userId: string, vehicleId: string): Promise<Seat | null> {
-  const vehicles = await db.selectFrom("vehicles").selectAll().where("id", "=", vehicleId).execute();
+  const vehicles = await db
+    .selectFrom("vehicles")
+    .selectAll()
+    .where("id", "=", vehicleId)
+    .execute();
   const [stake] = await stakesIn(db, userId, vehicles);
-  return stake ? { userId, ...stake, ...(await readDeviceState(db, stake.vehicle.deviceId)) } : null;
+  return stake
+    ? { userId, ...stake, ...(await readDeviceState(db, stake.vehicle.deviceId)) }
+    : null;
 }
 
 export function rightsOf(seat: Seat | null, now: number): SeatRights {

@@ -1,12 +1,14 @@
+import { frameSchema } from "@svr/domain/guidance/frame";
 import { REPORT_EVERY_MS, unitCommandSchema } from "@svr/domain/protocol";
 import type { Ack, DisplayLimits, Downlink, UnitCommand, UnitError } from "@svr/domain/protocol";
 import type { VehicleEvent } from "@svr/domain/telemetry/report";
 import { SECOND, toIso, type Cancel, type Clock } from "@svr/domain/time";
+import { Display } from "./display";
 import { decide } from "./firmware";
 import { Link, type LinkOptions } from "./link";
+import { log } from "./log";
 import { PARKED, readingsOf, withChanges, type UnitState } from "./state";
 
-const LOG_LENGTH = 1000;
 const DEFAULT_DELAY_MS = 5 * SECOND;
 
 /** `delay` waits before it decides. `delay_ack` and `lose_ack` act at once. */
@@ -18,10 +20,6 @@ export interface UnitOptions extends LinkOptions {
   /** How far the unit's own clock is ahead of `clock`. */
   clockOffsetMs?: number;
   display?: DisplayLimits;
-}
-
-function log<Entry>(entries: Entry[], entry: Entry): void {
-  if (entries.push(entry) > LOG_LENGTH) entries.shift();
 }
 
 function parseJson(text: string): unknown {
@@ -36,13 +34,13 @@ function parseJson(text: string): unknown {
 export class Unit {
   readonly deviceId: string;
   readonly link: Link;
+  readonly display: Display;
   /** The newest commands that arrived, those that it carried out, and the server's complaints. */
   readonly received: UnitCommand[] = [];
   readonly executed: UnitCommand[] = [];
   readonly errors: UnitError[] = [];
 
   readonly #clock: Clock;
-  readonly #clockOffsetMs: number;
   readonly #listeners = new Set<() => void>();
   readonly #delays = new Set<Cancel>();
   #state: UnitState;
@@ -52,8 +50,12 @@ export class Unit {
 
   constructor({ clock, state = {}, clockOffsetMs = 0, display, ...link }: UnitOptions) {
     this.deviceId = link.deviceId;
-    this.#clock = clock;
-    this.#clockOffsetMs = clockOffsetMs;
+    this.#clock = {
+      after: clock.after,
+      every: clock.every,
+      now: () => clock.now() + clockOffsetMs,
+    };
+    this.display = new Display(this.#clock, () => this.#state.speedKmh);
     this.#state = withChanges(PARKED, state);
     this.link = new Link(link, {
       hello: () => ({ clock: toIso(this.now()), display }),
@@ -72,7 +74,7 @@ export class Unit {
 
   /** The unit's own clock. */
   now(): number {
-    return this.#clock.now() + this.#clockOffsetMs;
+    return this.#clock.now();
   }
 
   /** Changes the vehicle and reports at once. */
@@ -84,6 +86,7 @@ export class Unit {
   /** Changes the vehicle. The server learns of it with the next report. */
   sense(changes: Partial<UnitState>): void {
     this.#state = withChanges(this.#state, changes);
+    this.display.readWheel();
     this.#changed();
   }
 
@@ -138,6 +141,7 @@ export class Unit {
   close(): void {
     this.#cancelReport?.();
     for (const cancel of this.#delays) cancel();
+    this.display.close();
     this.link.cut();
   }
 
@@ -169,6 +173,12 @@ export class Unit {
     if (channel === "commands") {
       const command = unitCommandSchema.safeParse(message).data;
       if (command) this.#take(command);
+    }
+    if (channel === "display") {
+      const frame = frameSchema.safeParse(message).data;
+      if (frame && this.display.take(frame)) {
+        this.link.send("display-acks", { tripId: frame.tripId, seq: frame.seq });
+      }
     }
     this.#changed();
   }

@@ -1,42 +1,25 @@
-import type { DistanceUnit, Language } from "../accounts";
+import type { Language } from "../accounts";
 import type { Frame, Manoeuvre } from "../guidance/frame";
-import { METRES_PER_MILE } from "../units";
+import { roundDistance, type RoundedDistance } from "../guidance/rounding";
 import { ENGLISH } from "./english";
 import { GERMAN } from "./german";
-import type { LengthUnit, ShownState, Wording } from "./wording";
+import type { ShownState, Wording } from "./wording";
 
 const WORDINGS: Record<Language, Wording> = { en: ENGLISH, de: GERMAN };
-const METRES_PER_FOOT = 0.3048;
 
 /** The rider's language and unit. A frame is one. */
 export type Locale = Pick<Frame, "language" | "unit">;
 type Sayable = Pick<Manoeuvre, "kind" | "street" | "exit">;
 
-export interface RoundedLength {
-  value: number;
-  unit: LengthUnit;
-}
-
-const toStep = (value: number, step: number): number => Math.round(value / step) * step;
-
-/** As coarse as a rider can read at a glance. A shorter way never rounds to a longer one. */
-export function roundLength(metres: number, unit: DistanceUnit): RoundedLength {
-  const isMetric = unit === "km";
-  const small = Math.max(0, metres) / (isMetric ? 1 : METRES_PER_FOOT);
-  const near = toStep(small, small < (isMetric ? 300 : 100) ? 10 : 50);
-  if (near < 1000) return { value: near, unit: isMetric ? "m" : "ft" };
-  const far = metres / (isMetric ? 1000 : METRES_PER_MILE);
-  return { value: far < 10 ? Math.round(far * 10) / 10 : Math.round(far), unit };
-}
-
 const amountOf = (value: number, language: Language): string =>
   String(value).replace(".", WORDINGS[language].decimalMark);
 
-/** A distance for the display, such as "250 m" or "1,2 km". */
-export function distanceText(metres: number, { language, unit }: Locale): string {
-  const length = roundLength(metres, unit);
-  return `${amountOf(length.value, language)} ${length.unit}`;
-}
+/** A distance that the countdown has rounded, such as "250 m" or "1,2 km". */
+export const roundedText = ({ value, unit }: RoundedDistance, language: Language): string =>
+  `${amountOf(value, language)} ${unit}`;
+
+export const distanceText = (metres: number, { language, unit }: Locale): string =>
+  roundedText(roundDistance(metres, unit), language);
 
 const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
@@ -79,7 +62,7 @@ export function spokenManoeuvre(
   const street = onto && manoeuvre.street ? ` ${onto} ${manoeuvre.street}` : "";
   const clause = wordsFor(manoeuvre, wording).clause + street;
 
-  const length = roundLength(metres, unit);
+  const length = roundDistance(metres, unit);
   const distance = wording.spokenLength(amountOf(length.value, language), length.unit);
   const first = length.value > 0 ? wording.ahead(distance, clause) : wording.now(clause);
   const second = then ? `, ${wording.then} ${wordsFor(then, wording).clause}` : "";

@@ -1,10 +1,11 @@
 import type { FrameState } from "../guidance/frame";
 import type { ManoeuvreKind } from "../guidance/manoeuvres";
+import type { RoundedDistance } from "../guidance/rounding";
 
 /** What a display can be in: a frame's state, or `signal_lost` once the frame has run out. */
 export type ShownState = FrameState | "signal_lost";
 
-export type LengthUnit = "m" | "km" | "ft" | "mi";
+export type LengthUnit = RoundedDistance["unit"];
 
 /** One language's words for guidance. Clauses start in lower case, to fit inside a sentence. */
 export interface Wording {

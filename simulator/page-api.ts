@@ -1,0 +1,36 @@
+import type { View } from "@svr/domain/guidance/countdown";
+import { vehicleEventSchema } from "@svr/domain/telemetry/report";
+import { z } from "zod";
+import type { UnitState } from "./state";
+import type { AnswerMode } from "./unit";
+
+const toggle = <Name extends string>(control: Name) =>
+  z.object({ control: z.literal(control), on: z.boolean() });
+
+/** The body of `POST /api/vehicles/:deviceId`. */
+export const controlSchema = z.discriminatedUnion("control", [
+  z.object({
+    control: z.literal("answer"),
+    mode: z.enum(["acknowledge", "refuse", "delay", "ignore"]),
+  }),
+  z.object({ control: z.literal("event"), event: vehicleEventSchema }),
+  z.object({ control: z.literal("battery"), pct: z.number().min(0).max(100) }),
+  z.object({ control: z.literal("wrong_turn") }),
+  z.object({ control: z.literal("power_off") }),
+  toggle("ride"),
+  toggle("tunnel"),
+  toggle("cut_link"),
+  toggle("charge"),
+]);
+export type Control = z.infer<typeof controlSchema>;
+
+/** `GET /api/dashboards` streams a list of these. */
+export interface Dashboard {
+  deviceId: string;
+  name?: string;
+  state: UnitState;
+  answerMode: AnswerMode;
+  link: "up" | "connecting" | "cut";
+  rider: { isRiding: boolean; isInTunnel: boolean; canRide: boolean; canTurnOff: boolean };
+  guidance: View;
+}

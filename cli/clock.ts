@@ -1,13 +1,22 @@
 import type { Clock } from "@svr/domain/time";
 
-export const systemClock: Clock = {
-  now: () => Date.now(),
+interface Timers<Id> {
+  setTimeout(task: () => void, ms: number): Id;
+  clearTimeout(id: Id): void;
+  setInterval(task: () => void, ms: number): Id;
+  clearInterval(id: Id): void;
+}
+
+export const clockOn = <Id>(timers: Timers<Id>, now: () => number): Clock => ({
+  now,
   after(ms, task) {
-    const timer = setTimeout(task, ms);
-    return () => clearTimeout(timer);
+    const timer = timers.setTimeout(task, ms);
+    return () => timers.clearTimeout(timer);
   },
   every(ms, task) {
-    const timer = setInterval(task, ms);
-    return () => clearInterval(timer);
+    const timer = timers.setInterval(task, ms);
+    return () => timers.clearInterval(timer);
   },
-};
+});
+
+export const systemClock: Clock = clockOn<NodeJS.Timeout>(globalThis, Date.now);

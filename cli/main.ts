@@ -1,9 +1,14 @@
+#!/usr/bin/env node
 import { PRODUCT } from "@svr/domain/server-info";
 import { Command } from "commander";
 import { description, version } from "../package.json";
 import { addBackupCommands } from "./commands/backup";
+import { addDemoCommand } from "./commands/demo";
 import { addDeviceCommands } from "./commands/device";
 import { addMapCommands } from "./commands/map";
+import { addServeCommand } from "./commands/serve";
+import { addSimulateCommand } from "./commands/simulate";
+import { exitWith } from "./stop";
 
 // Each command imports the server or the simulator inside its action, so that --help is instant.
 const program = new Command(PRODUCT)
@@ -11,13 +16,11 @@ const program = new Command(PRODUCT)
   .version(version)
   .showHelpAfterError("Add --help to see how it is used.");
 
+addDemoCommand(program);
+addServeCommand(program);
 addDeviceCommands(program);
 addMapCommands(program);
+addSimulateCommand(program);
 addBackupCommands(program);
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  console.error(process.env.DEBUG ? error : `error: ${(error as Error).message}`);
-  process.exit(1);
-}
+await program.parseAsync().catch(exitWith);

@@ -1,0 +1,40 @@
+import type { Command } from "commander";
+import { WEB_ROOT } from "../built";
+import { systemClock } from "../clock";
+import { stopOnSignal } from "../stop";
+
+const SETTINGS_HELP = `
+Settings come from the environment:
+  DATA_DIR           the store, the map and filed mail (./data)
+  HOST               the address to listen on (127.0.0.1)
+  PORT, MQTT_PORT    for the app (8080) and for units (1883)
+  PUBLIC_URL         the address that links in mail and invites name
+  TLS_CERT, TLS_KEY  PEM files, for HTTP and MQTT
+  DATABASE_URL       PostgreSQL, in place of the embedded store
+  REDIS_URL          joins several instances
+  SMTP_URL           sends mail; without it, mail is filed in DATA_DIR`;
+
+async function serve(): Promise<void> {
+  const { readSettings } = await import("@svr/server/settings");
+  const { startServer } = await import("@svr/server/server");
+  const { outboxOf } = await import("@svr/server/mail/delivery");
+  const settings = readSettings(process.env);
+  const server = await startServer({ settings, clock: systemClock, webRoot: WEB_ROOT });
+  stopOnSignal(server.close);
+
+  const { maps } = server.services;
+  console.log(`App and API  ${server.url}
+Units        ${server.mqttUrl}
+Data         ${settings.dataDir}
+Map          ${maps.info()?.name ?? 'none, so no navigation: see "map import --help"'}
+Mail         ${settings.smtpUrl ? "sent by SMTP" : `not sent without SMTP_URL, but filed in ${outboxOf(settings)}`}`);
+  await maps.warm();
+}
+
+export function addServeCommand(program: Command): void {
+  program
+    .command("serve")
+    .description("run the server: the API, the web app and the units' MQTT broker")
+    .addHelpText("after", SETTINGS_HELP)
+    .action(serve);
+}

@@ -1,0 +1,28 @@
+import { readRoute, type OsrmReply } from "@svr/domain/guidance/route";
+import type { Services } from "@svr/server/feature";
+import { readStoredRoute } from "@svr/server/trips/records";
+import type { RoadGuide } from "@svr/simulator/rider/roads";
+
+/**
+ * Lets a simulated rider see the server's trips and roads. It takes a function, because a server
+ * that restarts has new services.
+ */
+export const roadGuideFor = (services: () => Services): RoadGuide => ({
+  async routeOf(deviceId) {
+    const { db } = services();
+    const trip = await db
+      .selectFrom("trips")
+      .innerJoin("vehicles", "vehicles.id", "trips.vehicleId")
+      .select("trips.id")
+      .where("deviceId", "=", deviceId)
+      .where("endedAt", "is", null)
+      .orderBy("trips.id", "desc")
+      .executeTakeFirst();
+    return (trip && (await readStoredRoute(db, trip.id))?.line) ?? null;
+  },
+
+  async wayBetween(from, to, headingDeg) {
+    const result = await services().maps.route({ from, to, headingDeg, mode: "scooter" });
+    return result.ok ? readRoute(result.reply as OsrmReply).line : null;
+  },
+});

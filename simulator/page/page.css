@@ -162,3 +162,22 @@ button {
     display: none;
   }
 }
+
+@media (width < 520px) {
+  nav,
+  nav button {
+    flex: auto;
+  }
+  nav button {
+    padding: 0 8px;
+    font-size: 13px;
+    line-height: 16px;
+  }
+  nav small {
+    display: block;
+  }
+  .controls button {
+    padding: 0 8px;
+    font-size: 14px;
+  }
+}

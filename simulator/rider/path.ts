@@ -57,7 +57,7 @@ export class Path {
       const before = this.#legAt(startM - CORNER_M / 2).headingDeg;
       const turnDeg = Math.abs(wrapDegrees(this.#legAt(startM + CORNER_M / 2).headingDeg - before));
       const radiusM = CORNER_M / ((turnDeg * Math.PI) / 180);
-      return { atM: startM, mps: Math.sqrt(SIDEWAYS_MPS2 * radiusM) };
+      return { atM: startM - CORNER_M / 2, mps: Math.sqrt(SIDEWAYS_MPS2 * radiusM) };
     });
     this.#corners.push({ atM: this.lengthM, mps: 0 });
   }
@@ -76,7 +76,7 @@ export class Path {
   /** The highest speed from which every corner ahead can still be taken, in m/s. */
   speedAt(metres: number): number {
     return this.#corners
-      .filter(({ atM }) => atM > metres - CORNER_M / 2)
+      .filter(({ atM }) => atM > metres - CORNER_M)
       .map(({ atM, mps }) => Math.sqrt(mps ** 2 + 2 * BRAKING_MPS2 * Math.max(0, atM - metres)))
       .reduce((lowest, mps) => Math.min(lowest, mps), CRUISE_MPS);
   }

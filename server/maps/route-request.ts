@@ -1,4 +1,5 @@
 import type { Point } from "@svr/domain/geo";
+import type { OsrmReply } from "@svr/domain/guidance/route";
 import type { ProblemCode } from "@svr/domain/problems";
 import type { RouterAnswer } from "./router";
 
@@ -19,7 +20,7 @@ export interface RouteFailure {
 }
 
 /** `reply` is Valhalla's, in OSRM's format, with lines as polylines of six decimals. */
-export type RouteResult = { ok: true; reply: unknown } | RouteFailure;
+export type RouteResult = { ok: true; reply: OsrmReply } | RouteFailure;
 
 /** A moving rider may be on any road this close to the fix: the heading picks among them. */
 const HEADING_RADIUS_M = 15;

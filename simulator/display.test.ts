@@ -1,5 +1,5 @@
 import { FRAME_LIFE_MS } from "@svr/domain/guidance/frame";
-import { DAY, SECOND, toIso } from "@svr/domain/time";
+import { DAY, MINUTE, SECOND, toIso } from "@svr/domain/time";
 import { expect, onTestFinished, test } from "vitest";
 import { startBareBroker } from "../testing/bare-broker";
 import { TestClock } from "../testing/clock";
@@ -83,4 +83,16 @@ test("a hung display acknowledges nothing", async () => {
   unit.display.isHung = true;
   await deliver(frame(1, turn(1, "turn_left", 200)));
   expect(acknowledged()).toEqual([]);
+});
+
+test("Signal lost stays while the link is down, and clears when no trip is left after it", async () => {
+  const { clock, unit, frame, deliver, view } = await setUp();
+  await deliver(frame(1, turn(1, "turn_left", 200)));
+  unit.cutLink();
+  await clock.advance(5 * MINUTE);
+  unit.restoreLink();
+  await unit.settled();
+  expect(view().state).toBe("signal_lost");
+  await clock.advance(MINUTE + SECOND);
+  expect(view().state).toBe("idle");
 });

@@ -1,9 +1,11 @@
 import { Countdown, type View } from "@svr/domain/guidance/countdown";
 import type { Frame } from "@svr/domain/guidance/frame";
-import type { Cancel, Clock } from "@svr/domain/time";
+import { MINUTE, type Cancel, type Clock } from "@svr/domain/time";
 import { log } from "./log";
 
 const READ_WHEEL_EVERY_MS = 500;
+/** With a link but no frame for this long, the trip is over and its last frame was lost. */
+const ABANDONED_AFTER_MS = MINUTE;
 
 /** The navigation display. Between frames it counts down by the vehicle's own wheel. */
 export class Display {
@@ -16,6 +18,7 @@ export class Display {
   readonly #clock: Clock;
   readonly #wheelKmh: () => number;
   #stopReading: Cancel | undefined;
+  #linkedSince = Infinity;
 
   /** `clock` is the unit's own, on which frames are dated. */
   constructor(clock: Clock, wheelKmh: () => number) {
@@ -34,7 +37,15 @@ export class Display {
 
   /** What it shows at this moment. */
   view(): View {
-    return this.#countdown.viewAt(this.#clock.now(), this.#wheelKmh());
+    const now = this.#clock.now();
+    const view = this.#countdown.viewAt(now, this.#wheelKmh());
+    if (view.state !== "signal_lost") return view;
+    const silentSince = Math.max(this.#linkedSince, Date.parse(view.frame.validUntil));
+    return now - silentSince > ABANDONED_AFTER_MS ? { state: "idle" } : view;
+  }
+
+  noteLink(isUp: boolean): void {
+    this.#linkedSince = isUp ? Math.min(this.#linkedSince, this.#clock.now()) : Infinity;
   }
 
   readWheel(): void {

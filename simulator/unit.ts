@@ -60,7 +60,10 @@ export class Unit {
     this.link = new Link(link, {
       hello: () => ({ clock: toIso(this.now()), display }),
       onMessage: (channel, payload) => this.#receive(channel, parseJson(payload)),
-      onChange: () => this.#changed(),
+      onChange: () => {
+        this.display.noteLink(this.link.isUp);
+        this.#changed();
+      },
     });
   }
 

@@ -38,8 +38,10 @@
   display: flex;
   grid-column: 1 / -1;
   gap: 3cqw;
+  height: 3.6cqw;
+  white-space: nowrap;
   color: var(--quiet);
-  font-size: max(1.9cqw, 10px);
+  font-size: max(1.9cqw, 9px);
   list-style: none;
 
   & li {
@@ -47,8 +49,11 @@
     align-items: center;
     gap: 0.4em;
   }
-  & .last {
+  & .remaining {
     margin-left: auto;
+    color: #fff;
+    font-size: max(2.8cqw, 10px);
+    white-space: nowrap;
   }
 }
 
@@ -81,7 +86,7 @@
   border-radius: 50%;
   background: #fff;
   color: #000;
-  font-size: 3.1cqw;
+  font-size: 2.9cqw;
 }
 .battery {
   height: 2cqw;
@@ -165,20 +170,13 @@
   background: var(--panel);
 
   & .drawing {
-    width: 6cqw;
+    width: 6.6cqw;
   }
   &.lanes {
     min-width: 0;
     gap: 0;
     padding: 0 0.8cqw;
   }
-}
-.remaining {
-  display: flex;
-  align-items: center;
-  gap: 0.3em;
-  margin-left: auto;
-  white-space: nowrap;
 }
 
 .message {

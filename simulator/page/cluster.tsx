@@ -3,7 +3,7 @@ import { DEFAULT_LOW_BATTERY_PCT } from "@svr/domain/vehicles";
 import type { ReactElement } from "react";
 import type { Dashboard } from "../page-api";
 import type { UnitState } from "../state";
-import { Guidance } from "./guidance";
+import { Guidance, Remaining } from "./guidance";
 
 const POWER = { off: "Off", standby: "Standby", on: "Ignition on", charging: "Charging" };
 const LINK = { up: "Online", connecting: "Connecting", cut: "No link" };
@@ -60,10 +60,11 @@ export function Cluster({ dashboard }: { dashboard: Dashboard }): ReactElement {
               Anti-theft
             </li>
           )}
-          <li className={link === "up" ? "last" : "last warning"} data-testid="display-link">
+          <li className={link === "up" ? "" : "warning"} data-testid="display-link">
             <i className={`icon ${link === "up" ? "online" : "signal_lost"}`} />
             {LINK[link]}
           </li>
+          {view.state === "guiding" && <Remaining view={view} />}
         </ul>
 
         <div className="gauges">

@@ -3,12 +3,12 @@ import { laneArrowFor } from "@svr/domain/display/lanes";
 import { beelineText, manoeuvreText, roundedText } from "@svr/domain/display/phrases";
 import { stateText, thenText } from "@svr/domain/display/phrases";
 import type { GuidingView, View } from "@svr/domain/guidance/countdown";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Drawing } from "./drawing";
 
 function Turn({ view }: { view: GuidingView }): ReactElement {
-  const { frame, manoeuvre, distance, following, remaining } = view;
-  const { language, remainingS } = frame;
+  const { frame, manoeuvre, distance, following } = view;
+  const { language } = frame;
   const instruction = manoeuvreText(manoeuvre, language);
   return (
     <>
@@ -50,15 +50,19 @@ function Turn({ view }: { view: GuidingView }): ReactElement {
             <Drawing arrow={arrowFor(following)} label={manoeuvreText(following, language)} />
           </div>
         )}
-        {remaining && (
-          <p className="remaining" data-testid="display-remaining">
-            <i className="icon arrived" />
-            {roundedText(remaining, language)}
-            {remainingS !== null && ` · ${Math.max(1, Math.round(remainingS / 60))} min`}
-          </p>
-        )}
       </div>
     </>
+  );
+}
+
+export function Remaining({ view: { remaining, frame } }: { view: GuidingView }): ReactNode {
+  if (!remaining) return null;
+  return (
+    <li className="remaining" data-testid="display-remaining">
+      <i className="icon arrived" />
+      {roundedText(remaining, frame.language)}
+      {frame.remainingS !== null && ` · ${Math.max(1, Math.round(frame.remainingS / 60))} min`}
+    </li>
   );
 }
 

@@ -25,7 +25,7 @@
   mask-image: url("@material-symbols/svg-400/rounded/signal_disconnected-fill.svg");
 }
 .icon.rerouting {
-  mask-image: url("@material-symbols/svg-400/rounded/alt_route-fill.svg");
+  mask-image: url("@material-symbols/svg-400/rounded/sync-fill.svg");
 }
 .icon.weak_gps {
   mask-image: url("@material-symbols/svg-400/rounded/satellite_alt-fill.svg");

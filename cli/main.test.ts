@@ -129,4 +129,16 @@ describe("demo", () => {
     expect((await second.stop()).stderr).toBe("");
     expect(readdirSync(dataDir)).toEqual(["demo"]);
   });
+
+  test("with --lan, the vehicle's page needs the printed token", async () => {
+    const demo = program.start(["demo", "--lan"], { DATA_DIR: dataDir });
+    const { port, search } = new URL(await demo.printed(/page +(http:\S+)/));
+    const statusWith = async (query) => {
+      const response = await fetch(`http://127.0.0.1:${port}/api/dashboards${query}`);
+      await response.body.cancel();
+      return response.status;
+    };
+    expect(search).toMatch(/^\?token=[\w-]{22}$/);
+    expect([await statusWith(""), await statusWith(search)]).toEqual([403, 200]);
+  });
 });

@@ -6,7 +6,7 @@ import { moveOnRoute, putOnRoute } from "./on-route";
 import type { Path } from "./path";
 
 /** The chance of taking a given wrong road: riders miss a turn more often than they invent one. */
-const WRONG_ROAD_CHANCE = { atManoeuvre: 0.01, elsewhere: 0.004 };
+const WRONG_ROAD_CHANCE = { atManoeuvre: 0.015, elsewhere: 0.005 };
 /** The chance, each metre, of a turn that no junction explains: on the route, and off it. */
 const ANY_TURN_CHANCE_PER_M = { onRoute: 3e-6, offRoute: 3e-3 };
 /** The chance, each metre, that the speeds hid a stop or a spurt. */

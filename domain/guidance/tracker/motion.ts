@@ -21,7 +21,7 @@ const SPEED_MEMORY_S = 6;
 /** Even a steady rider's mean speed is off that of the two ends by this share of the usual speed. */
 const STEADY_SPREAD = 0.03;
 /** A change of speed may have come early or late, which moves the mean by this share of it. */
-const CHANGE_SPREAD = 0.18;
+const CHANGE_SPREAD = 0.15;
 /** Slowing for a corner between two reports takes this share of the drop off the mean speed. */
 const CORNER_DIP = 0.4;
 /** With nothing to go by, the mean speed is uncertain by this share of the usual speed. */

@@ -16,6 +16,8 @@ const keyOf = (column: number, row: number): number => column * 2 ** 21 + row;
 export class Path {
   private readonly points: Offset[];
   private readonly pointsM: number[];
+  /** Most look-ups fall on the same segment as the one before. */
+  private lastSegment = 0;
   private cells: Map<number, number[]> | undefined;
 
   constructor(
@@ -42,8 +44,12 @@ export class Path {
 
   /** Runs straight on past either end, as a rider who overshoots does. */
   placeAt(alongM: number): Place {
-    const passed = countUpTo(this.pointsM, alongM, Number);
-    return this.placeOn(Math.max(0, Math.min(passed, this.points.length - 1) - 1), alongM);
+    const { pointsM, lastSegment } = this;
+    if (alongM < pointsM[lastSegment]! || alongM >= pointsM[lastSegment + 1]!) {
+      const passed = countUpTo(pointsM, alongM, Number);
+      this.lastSegment = Math.max(0, Math.min(passed, pointsM.length - 1) - 1);
+    }
+    return this.placeOn(this.lastSegment, alongM);
   }
 
   /** For each segment near `spot`, how far along the route it comes closest. */

@@ -1,7 +1,7 @@
 import { SECOND } from "../time";
 import { FRAME_LIFE_MS, type Frame, type FrameState, type Manoeuvre } from "./frame";
 import { Odometer, riddenWithoutWheel } from "./odometer";
-import { isPassed } from "./passing";
+import { isPassed, STILL_AHEAD_M } from "./passing";
 import { roundDistance, type RoundedDistance } from "./rounding";
 
 export interface GuidingView {
@@ -79,8 +79,10 @@ export class Countdown {
   }
 
   private countDown(frame: Frame, riddenM: number, speedKmh: number): View {
-    const index = frame.manoeuvres.findIndex(
-      (each) => each.step >= this.shown.step && !isPassed(each, each.metres - riddenM, speedKmh),
+    const index = frame.manoeuvres.findIndex((each) =>
+      each.step < this.shown.step
+        ? each.metres - riddenM > STILL_AHEAD_M
+        : !isPassed(each, each.metres - riddenM, speedKmh),
     );
     const [current, next] = [frame.manoeuvres[index], frame.manoeuvres[index + 1]];
     if (!current) return { state: "signal_lost", frame };

@@ -3,7 +3,7 @@ import { SECOND } from "../time";
 import type { TravelMode, TripPosition } from "../trips";
 import { Escort } from "./escort";
 import type { Frame, FrameState, Manoeuvre } from "./frame";
-import { isPassed } from "./passing";
+import { nextStep } from "./passing";
 import { secondsLeft, speedLimitAt, type Route } from "./route";
 import { Tracker, type GuideFix, type Start } from "./tracker/tracker";
 
@@ -68,7 +68,7 @@ export class Guide {
   route: Route | null;
   routeRevision: number;
   private tracker: Tracker;
-  /** An index into the route's steps. It only rises while the rider stays on the route. */
+  /** An index into the route's steps. */
   private next: number;
   private hasJoined: boolean;
   private hasArrived: boolean;
@@ -121,9 +121,8 @@ export class Guide {
     if (fix.source === "phone" && !this.escort.isPhoneAboard) return false;
 
     const { tracker } = this;
-    const wasOffRoute = tracker.isOffRoute;
     tracker.take(fix);
-    if (!tracker.isOffRoute) this.followRoute(wasOffRoute);
+    if (!tracker.isOffRoute) this.followRoute();
     this.hasArrived = tracker.seenAt === fix.at && this.isAtEnd();
     return true;
   }
@@ -201,13 +200,9 @@ export class Guide {
     return now - this.tracker.seenAt > WEAK_AFTER_MS;
   }
 
-  private followRoute(hasRejoined: boolean): void {
+  private followRoute(): void {
     const { alongM, speedKmh } = this.tracker;
-    const steps = this.route?.steps ?? [];
-    if (hasRejoined) this.next = 0;
-    for (let step = steps[this.next]; step && isPassed(step, step.atM - alongM, speedKmh);) {
-      step = steps[++this.next];
-    }
+    this.next = nextStep(this.route?.steps ?? [], this.next, alongM, speedKmh);
     this.hasJoined = true;
     this.hasNoRoute = false;
     if (alongM > SETTLED_AFTER_M) this.requests = 0;

@@ -18,7 +18,7 @@ const SPEED_SCALE_VARIANCE_PER_M = 5e-8;
 /** Places are tried this many standard deviations either side of the expected one. */
 const SEARCH_SPREADS = 4.5;
 /** Bounds the work after a long silence; the places tried are then further apart. */
-const MAX_PLACES = 300;
+const MAX_PLACES = 2000;
 
 /** Puts a hypothesis on the route, keeping only what it knows of the receivers. */
 export function putOnRoute(hypothesis: Hypothesis, alongM: number, variance: number): Hypothesis {

@@ -43,10 +43,14 @@ const MAX_LATE_S = 3;
 /** A needless "Rerouting" is about four times as bad as a wrong turn noticed one fix later. */
 const SURE_OFF = 0.8;
 const SURE_ON = 0.9;
+/** A reflection can hold for a few seconds, so a quick run of fixes proves less than it seems to. */
+const DOUBT_LASTS_MS = 4 * SECOND;
 /** Ways back are looked for once the rider is this likely to be off the route. */
 const MAYBE_OFF = 0.3;
 /** Below this share of the usual speed, the rider is standing. */
 const STANDING = 0.15;
+/** Two standstills further apart than this may be in different places. */
+const STILL_THERE_S = 10;
 /** Without a reported speed, that of the positions is averaged over about this long. */
 const VELOCITY_MEMORY_S = 6;
 
@@ -61,6 +65,8 @@ export class Tracker {
   isOffRoute: boolean;
   /** Off the route, where the rider was last on it. */
   alongM: number;
+  /** The last time that the rider was not thought to be off the route. */
+  private undoubtedAt: number;
   private readonly path: Path;
   private hypotheses: Hypothesis[];
   private speed: Speed;
@@ -74,7 +80,7 @@ export class Tracker {
     { at, point, alongM, speedKmh }: Start,
     before?: Tracker,
   ) {
-    this.at = this.seenAt = at;
+    this.at = this.seenAt = this.undoubtedAt = at;
     this.isOffRoute = alongM === null;
     this.alongM = alongM ?? 0;
     this.path = new Path(route ?? NO_ROUTE, point);
@@ -116,7 +122,7 @@ export class Tracker {
     const wasMoving = this.isMoving;
     if (seconds > 0) this.moveTo(fix, seconds);
     else if (fix.speedKmh !== null && this.speed.isGuess) this.speed = this.speedIn(fix);
-    const mayHaveMoved = wasMoving || this.isMoving || this.speed.isGuess || seconds > 10;
+    const mayHaveMoved = wasMoving || this.isMoving || this.speed.isGuess || seconds > STILL_THERE_S;
     if (fix.point) this.see(fix, this.path.flatten(fix.point), mayHaveMoved);
     else this.hypotheses = prune(this.hypotheses, this.path);
     if (seconds > 0) this.followVelocity(before, seconds);
@@ -176,8 +182,11 @@ export class Tracker {
       if (isOnRoute) onRoute += weight;
     }
     const chanceOn = onRoute / total;
+    if (1 - chanceOn <= SURE_OFF) this.undoubtedAt = this.at;
     if (chanceOn > SURE_ON) this.isOffRoute = false;
-    else if (1 - chanceOn > SURE_OFF && this.seenAt === this.at) this.isOffRoute = true;
+    else if (this.seenAt === this.at && this.at - this.undoubtedAt >= DOUBT_LASTS_MS) {
+      this.isOffRoute = true;
+    }
     const likeliest = this.hypotheses.find(({ isOnRoute }) => isOnRoute);
     if (likeliest && !this.isOffRoute) this.alongM = likeliest.state.mean(ALONG);
   }

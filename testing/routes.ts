@@ -28,3 +28,7 @@ export function routeThrough(corners, streets = []) {
   const totals = { distanceM: metres, durationS: metres / 10 };
   return { ...totals, line, lineM, steps, junctions, speedLimits: [] };
 }
+
+/** Corners from a flat list: east, north, east, north, … */
+export const way = (...metres) =>
+  metres.flatMap((east, index) => (index % 2 ? [] : [[east, metres[index + 1]]]));

@@ -3,7 +3,7 @@ import anyAscii from "any-ascii";
 import type { DisplayLimits } from "../protocol";
 import { toIso } from "../time";
 import { FRAME_LIFE_MS, MAX_FRAME_BYTES, type Frame, type Manoeuvre } from "./frame";
-import type { Guidance } from "./guide";
+import type { Guidance } from "./guidance";
 
 export interface FrameHeader extends Pick<Frame, "tripId" | "seq" | "unit" | "language"> {
   now: number;

@@ -1,20 +1,12 @@
-import { bearingDeg, distanceM, type Point } from "../geo";
+import { distanceM, type Point } from "../geo";
 import { SECOND } from "../time";
 import type { TravelMode, TripPosition } from "../trips";
 import { Escort } from "./escort";
-import type { Frame, FrameState, Manoeuvre } from "./frame";
+import type { FrameState } from "./frame";
+import { guidanceOf, type Guidance } from "./guidance";
 import { nextStep } from "./passing";
-import { secondsLeft, speedLimitAt, type Route } from "./route";
+import type { Route } from "./route";
 import { Tracker, type GuideFix, type Start } from "./tracker/tracker";
-
-/** What a frame says about the way, with `fixAt` on the server's clock. */
-export interface Guidance extends Pick<
-  Frame,
-  "state" | "speedKmh" | "remainingM" | "remainingS" | "speedLimitKmh" | "manoeuvres" | "beeline"
-> {
-  fixAt: number;
-  routeRevision?: number;
-}
 
 export interface Plan {
   /** Without one, the guide points at the destination and asks for a route as the rider moves. */
@@ -52,8 +44,6 @@ const ASK_AGAIN_AFTER_M = 50;
 /** The wait doubles with each request, until a route has been followed for a while. */
 const BACK_OFF_MS = { first: 4 * SECOND, longest: 32 * SECOND };
 const SETTLED_AFTER_M = 150;
-/** Enough for a frame's whole life, even through close turns. */
-const MANOEUVRES_AHEAD = 5;
 
 /** The progress of a trip that begins at `from`. */
 export function setOff(route: Route | null, from: Point, at: number): Progress {
@@ -73,7 +63,9 @@ export class Guide {
   private hasJoined: boolean;
   private hasArrived: boolean;
   private hasNoRoute: boolean;
-  private readonly escort = new Escort();
+  private readonly escort: Escort;
+  /** Where the vehicle last reported from, to go back to if the phone has misled since. */
+  private vouched: Start;
   private readonly lastAt = { vehicle: -Infinity, phone: -Infinity };
   private asked: Start;
   private isAsking = false;
@@ -91,7 +83,8 @@ export class Guide {
     this.hasJoined = progress.hasJoined;
     this.hasArrived = progress.hasArrived;
     this.hasNoRoute = plan.route === null;
-    this.asked = progress;
+    this.asked = this.vouched = progress;
+    this.escort = new Escort(progress);
   }
 
   get position(): TripPosition {
@@ -99,12 +92,8 @@ export class Guide {
   }
 
   get progress(): Progress {
-    const { at, alongM, isOffRoute, speedKmh, position } = this.tracker;
     return {
-      at,
-      point: { lat: position.lat, lng: position.lng },
-      alongM: isOffRoute ? null : alongM,
-      speedKmh,
+      ...this.tracker.asStart,
       step: this.route?.steps[this.next]?.step ?? 0,
       routeRevision: this.routeRevision,
       hasJoined: this.hasJoined,
@@ -117,11 +106,12 @@ export class Guide {
     if (this.hasArrived || given.at <= this.lastAt[given.source]) return false;
     this.lastAt[given.source] = given.at;
     const fix = (given.accuracyM ?? 0) > USABLE_ACCURACY_M ? { ...given, point: null } : given;
-    this.escort.take(fix);
+    if (this.escort.take(fix)) this.trackFrom(this.vouched);
     if (fix.source === "phone" && !this.escort.isPhoneAboard) return false;
 
     const { tracker } = this;
     tracker.take(fix);
+    if (fix.source === "vehicle") this.vouched = tracker.asStart;
     if (!tracker.isOffRoute) this.followRoute();
     this.hasArrived = tracker.seenAt === fix.at && this.isAtEnd();
     return true;
@@ -136,7 +126,7 @@ export class Guide {
     const mustMoveOn = this.requests > 0 || !this.hasJoined;
     if (mustMoveOn && distanceM(from, this.asked.point) < ASK_AGAIN_AFTER_M) return null;
     this.isAsking = true;
-    this.asked = { at: tracker.at, point: from, alongM: null, speedKmh: tracker.speedKmh };
+    this.asked = tracker.asStart;
     this.mayAskAt = now + Math.min(BACK_OFF_MS.longest, BACK_OFF_MS.first * 2 ** this.requests++);
     return { from, headingDeg };
   }
@@ -146,8 +136,8 @@ export class Guide {
     this.isAsking = false;
     if (this.hasArrived || !this.tracker.isOffRoute) return false;
     const { alongM, hasJoined } = setOff(route, this.asked.point, this.asked.at);
-    this.tracker = new Tracker(route, this.plan.mode, { ...this.asked, alongM }, this.tracker);
     this.route = route;
+    this.trackFrom({ ...this.asked, alongM });
     this.routeRevision++;
     this.next = 0;
     this.hasJoined = hasJoined;
@@ -170,30 +160,13 @@ export class Guide {
   }
 
   guidanceAt(now: number): Guidance {
-    const { route, tracker } = this;
-    const state = this.stateAt(now);
-    const guidance: Guidance = {
-      state,
-      fixAt: tracker.at,
-      routeRevision: this.routeRevision,
-      speedKmh: Math.round(tracker.speedKmh),
-      remainingM: state === "arrived" ? 0 : null,
-      remainingS: state === "arrived" ? 0 : null,
-      speedLimitKmh: null,
-      manoeuvres: [],
-    };
-    if (route && (state === "guiding" || state === "proceed_to_route")) {
-      const alongM = Math.max(0, tracker.alongM);
-      guidance.remainingM = Math.max(0, Math.round(route.distanceM - alongM));
-      guidance.remainingS = Math.round(secondsLeft(route, alongM));
-      if (state === "proceed_to_route") guidance.beeline = this.beelineTo(route.line[0]!);
-      else {
-        guidance.speedLimitKmh = speedLimitAt(route, alongM);
-        guidance.manoeuvres = this.manoeuvresAhead(route, alongM);
-      }
-    }
-    if (state === "no_route") guidance.beeline = this.beelineTo(this.plan.to);
-    return guidance;
+    const { route, routeRevision, tracker, next, plan } = this;
+    return guidanceOf(this.stateAt(now), { route, routeRevision, tracker, next, to: plan.to });
+  }
+
+  private trackFrom(start: Start): void {
+    this.tracker = new Tracker(this.route, this.plan.mode, start, this.tracker);
+    this.vouched = start;
   }
 
   private isWeak(now: number): boolean {
@@ -215,21 +188,5 @@ export class Guide {
     if (!tracker.isOffRoute) return leftM <= withinM;
     const end = route?.line.at(-1) ?? this.plan.to;
     return leftM <= LAST_STRETCH_M && distanceM(tracker.position, end) <= ARRIVED_WITHIN_M.standing;
-  }
-
-  private manoeuvresAhead({ steps }: Route, alongM: number): Manoeuvre[] {
-    return steps.slice(this.next, this.next + MANOEUVRES_AHEAD).map((step) => {
-      // eslint-disable-next-line @typescript-eslint/no-unused-vars
-      const { atM, atS, ...manoeuvre } = step;
-      return { ...manoeuvre, metres: Math.round(atM - alongM) };
-    });
-  }
-
-  private beelineTo(target: Point): Frame["beeline"] {
-    const { position } = this.tracker;
-    return {
-      bearingDeg: Math.round(bearingDeg(position, target)) % 360,
-      metres: Math.round(distanceM(position, target)),
-    };
   }
 }

@@ -3,7 +3,7 @@ import { ALONG, branch, gapM, placeOf, POSITION, type Hypothesis } from "./hypot
 import type { Move } from "./motion";
 import { moveOffRoute, takeSideRoad, turnAnywhere } from "./off-route";
 import { moveOnRoute, putOnRoute } from "./on-route";
-import type { Path } from "./path";
+import { alignment, hasHeading, type Path } from "./path";
 
 /** The chance of taking a given wrong road: riders miss a turn more often than they invent one. */
 const WRONG_ROAD_CHANCE = { atManoeuvre: 0.015, elsewhere: 0.005 };
@@ -81,10 +81,8 @@ export function rejoin(stray: Hypothesis, expectedM: number, path: Path): Hypoth
   let best = { chance: 0, alongM: 0 };
   for (const alongM of path.passesNear(spot)) {
     const place = path.placeAt(alongM);
-    const alike = place.aheadEast * spot.aheadEast + place.aheadNorth * spot.aheadNorth;
     const isExpected = Math.abs(alongM - expectedM) < EXPECTED_WITHIN_M;
-    const hasNoHeading = Math.hypot(spot.aheadEast, spot.aheadNorth) < 0.5;
-    if (alike < SAME_WAY && !(isExpected && hasNoHeading)) continue;
+    if (hasHeading(spot) ? alignment(place, spot) < SAME_WAY : !isExpected) continue;
     const chance =
       REJOIN_CHANCE[isExpected ? "whereExpected" : "elsewhere"] *
       Math.exp((-0.5 * gapM(spot, place) ** 2) / variance);

@@ -7,6 +7,14 @@ export interface Place extends Offset {
   aheadNorth: number;
 }
 
+/** The cosine of the angle between two headings. */
+export const alignment = (a: Place, b: Place): number =>
+  a.aheadEast * b.aheadEast + a.aheadNorth * b.aheadNorth;
+
+/** A heading that is still unknown is a short vector: the mean of all directions. */
+export const hasHeading = ({ aheadEast, aheadNorth }: Place): boolean =>
+  Math.hypot(aheadEast, aheadNorth) > 0.5;
+
 /** A spot is looked for in its own cell and those around it, so at least this far. */
 const CELL_M = 50;
 const cellOf = (metres: number): number => Math.floor(metres / CELL_M);

@@ -1,6 +1,6 @@
-import { SECOND } from "../../time";
-import type { Place } from "./path";
 import type { Offset } from "../../geo";
+import { SECOND } from "../../time";
+import { alignment, type Place } from "./path";
 
 /** A stated accuracy is the radius that holds two fixes in three: 1.5 standard deviations. */
 const ACCURACY_IN_SPREADS = 1.5;
@@ -73,9 +73,7 @@ export class Receiver {
     const { last } = this;
     this.size.add(across ** 2);
     this.last = { across, place, at: this.lastAt };
-    if (!last) return;
-    const alike = place.aheadEast * last.place.aheadEast + place.aheadNorth * last.place.aheadNorth;
-    if (alike < SAME_DIRECTION) return;
+    if (!last || alignment(place, last.place) < SAME_DIRECTION) return;
     const seconds = (this.lastAt - last.at) / SECOND;
     (this.interval ??= new RunningMean(seconds, 0)).add(seconds);
     this.change.add((across - last.across) ** 2 / 2);

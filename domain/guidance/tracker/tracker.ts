@@ -8,7 +8,7 @@ import { ALONG, placeOf, type Hypothesis, type Source } from "./hypothesis";
 import { moveBetween, USUAL_SPEED, type Speed } from "./motion";
 import { putOffRoute } from "./off-route";
 import { blankHypothesis, putOnRoute } from "./on-route";
-import { Path } from "./path";
+import { hasHeading, Path } from "./path";
 import { Receiver } from "./receiver";
 import { prune, weighAll } from "./weighing";
 
@@ -44,7 +44,7 @@ const MAX_LATE_S = 3;
 const SURE_OFF = 0.8;
 const SURE_ON = 0.9;
 /** A reflection can hold for a few seconds, so a quick run of fixes proves less than it seems to. */
-const DOUBT_LASTS_MS = 4 * SECOND;
+const DOUBT_LASTS_MS = 3 * SECOND;
 /** Ways back are looked for once the rider is this likely to be off the route. */
 const MAYBE_OFF = 0.3;
 /** Below this share of the usual speed, the rider is standing. */
@@ -110,9 +110,15 @@ export class Tracker {
           this.path,
         )
       : this.path.placeAt(this.alongM);
-    const hasHeading = Math.hypot(place.aheadEast, place.aheadNorth) > 0.5;
     const headingDeg = Math.round(Math.atan2(place.aheadEast, place.aheadNorth) / DEGREE + 360);
-    return { ...this.path.unflatten(place), headingDeg: hasHeading ? headingDeg % 360 : null };
+    return { ...this.path.unflatten(place), headingDeg: hasHeading(place) ? headingDeg % 360 : null };
+  }
+
+  /** What another tracker needs to go on from here. */
+  get asStart(): Start {
+    const { at, alongM, isOffRoute, speedKmh } = this;
+    const { lat, lng } = this.position;
+    return { at, point: { lat, lng }, alongM: isOffRoute ? null : alongM, speedKmh };
   }
 
   take(fix: GuideFix): void {
@@ -122,7 +128,8 @@ export class Tracker {
     const wasMoving = this.isMoving;
     if (seconds > 0) this.moveTo(fix, seconds);
     else if (fix.speedKmh !== null && this.speed.isGuess) this.speed = this.speedIn(fix);
-    const mayHaveMoved = wasMoving || this.isMoving || this.speed.isGuess || seconds > STILL_THERE_S;
+    const mayHaveMoved =
+      wasMoving || this.isMoving || this.speed.isGuess || seconds > STILL_THERE_S;
     if (fix.point) this.see(fix, this.path.flatten(fix.point), mayHaveMoved);
     else this.hypotheses = prune(this.hypotheses, this.path);
     if (seconds > 0) this.followVelocity(before, seconds);

@@ -1,7 +1,7 @@
 import { branch, gapM, GPS_ERROR, placeOf, type Hypothesis, type Sighting } from "./hypothesis";
 import { putOffRoute, seeOffRoute } from "./off-route";
 import { seeOnRoute } from "./on-route";
-import type { Path } from "./path";
+import { alignment, type Path, type Place } from "./path";
 
 /** The share of fixes that a reflection throws far off, and about how far. */
 const WILD_CHANCE = 0.05;
@@ -9,16 +9,17 @@ const WILD_SPREAD_M = 70;
 /** A reflection lasts a moment, so a fix soon after a wild one is often wild too. */
 const WILD_LASTS_S = 1.5;
 /** A fix this far from every hypothesis may instead mean that they are all wrong. */
-const ALL_WRONG_M = 150;
+const ALL_WRONG_M = { once: 150, again: 60 };
 const ALL_WRONG_CHANCE = 0.01;
 /** These bound the work for a fix. */
 const MAX_KEPT = { onRoute: 3, offRoute: 5 };
 const MIN_WEIGHT = 1e-7;
 /** Hypotheses of one sort that are closer than this tell the same story. */
 const SAME_PLACE_M = 4;
+const SAME_WAY = 0.8;
 
 /** What a receiver's error has done since its last fix. */
-export interface Drift {
+interface Drift {
   variance: number;
   kept: number;
   seconds: number;
@@ -39,6 +40,7 @@ export function weighAll(
   const error = GPS_ERROR[sighting.source];
   const stillWild = Math.max(WILD_CHANCE, Math.exp(-seconds / WILD_LASTS_S));
   const weighed: Hypothesis[] = [];
+  const allWrongM = ALL_WRONG_M[hypotheses[0]!.doubtsFix ? "again" : "once"];
   let nearestM = Infinity;
   for (const hypothesis of hypotheses) {
     for (const slot of [error, error + 1]) {
@@ -55,7 +57,7 @@ export function weighAll(
     weighed.push(believer, hypothesis);
     nearestM = Math.min(nearestM, missM);
   }
-  if (mayBeAllWrong && nearestM > ALL_WRONG_M) {
+  if (mayBeAllWrong && nearestM > allWrongM) {
     weighed.push(putOffRoute(branch(hypotheses[0]!, ALL_WRONG_CHANCE), sighting, variance));
   }
   return weighed;
@@ -65,7 +67,7 @@ export function weighAll(
 export function prune(hypotheses: Hypothesis[], path: Path): Hypothesis[] {
   const total = hypotheses.reduce((sum, { weight }) => sum + weight, 0);
   const room = { ...MAX_KEPT };
-  const kept: { hypothesis: Hypothesis; place: ReturnType<typeof placeOf> }[] = [];
+  const kept: { hypothesis: Hypothesis; place: Place }[] = [];
   const likely = hypotheses.filter(({ weight }) => weight > total * MIN_WEIGHT);
   for (const hypothesis of likely.sort(likeliestFirst)) {
     hypothesis.weight /= total;
@@ -74,7 +76,7 @@ export function prune(hypotheses: Hypothesis[], path: Path): Hypothesis[] {
       (other) =>
         other.hypothesis.isOnRoute === hypothesis.isOnRoute &&
         gapM(other.place, place) < SAME_PLACE_M &&
-        other.place.aheadEast * place.aheadEast + other.place.aheadNorth * place.aheadNorth > 0.8,
+        alignment(other.place, place) > SAME_WAY,
     );
     if (twin) twin.hypothesis.weight += hypothesis.weight;
     else if (room[hypothesis.isOnRoute ? "onRoute" : "offRoute"]-- > 0) {

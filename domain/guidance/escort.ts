@@ -10,7 +10,7 @@ const TOGETHER_M = 25;
 const TOGETHER_KMH = 12;
 const BRAKING_KMH_PER_S = 12;
 /** Fixes further apart in time than this cannot be compared. */
-const COMPARABLE_S = 3;
+const COMPARABLE_S = { aboard: 3, apart: 1.5 };
 /** Until a vehicle has had time to report, a phone this far from the start may be left at home. */
 const NEAR_START_M = 200;
 const FIRST_REPORT_MS = REPORT_EVERY_MS.on + 2 * SECOND;
@@ -37,7 +37,8 @@ export class Escort {
       return false;
     }
     const seconds = Math.abs(vehicle.at - phone.at) / SECOND;
-    if (seconds > COMPARABLE_S) return false;
+    // The older the other fix, the more it allows: only a fresh pair can restore trust.
+    if (seconds > (this.isPhoneAboard ? COMPARABLE_S.aboard : COMPARABLE_S.apart)) return false;
     const [vehicleKmh, phoneKmh] = [vehicle.speedKmh, phone.speedKmh];
     const reachM =
       TOGETHER_M +

@@ -8,6 +8,8 @@ import { nextStep } from "./passing";
 import type { Route } from "./route";
 import { Tracker, type GuideFix, type Start } from "./tracker/tracker";
 
+export type { Guidance };
+
 export interface Plan {
   /** Without one, the guide points at the destination and asks for a route as the rider moves. */
   route: Route | null;

@@ -111,7 +111,10 @@ export class Tracker {
         )
       : this.path.placeAt(this.alongM);
     const headingDeg = Math.round(Math.atan2(place.aheadEast, place.aheadNorth) / DEGREE + 360);
-    return { ...this.path.unflatten(place), headingDeg: hasHeading(place) ? headingDeg % 360 : null };
+    return {
+      ...this.path.unflatten(place),
+      headingDeg: hasHeading(place) ? headingDeg % 360 : null,
+    };
   }
 
   /** What another tracker needs to go on from here. */

@@ -10,7 +10,7 @@ export const auditEntrySchema = z
     id: z.string(),
     vehicleId: z.string(),
     actorId: z.string(),
-    actorName: z.string().nullable().describe("Null once the account is deleted"),
+    actorName: z.string().nullable().describe("Null for a deleted account, and for the operator"),
     action: z.enum([
       ...commandTypeSchema.options,
       "paired",
@@ -36,3 +36,17 @@ export const auditEntrySchema = z
   })
   .meta({ id: "AuditEntry" });
 export type AuditEntry = z.infer<typeof auditEntrySchema>;
+
+/** The actor of what the server's operator did on the command line. */
+export const OPERATOR_ID = "operator";
+
+export const auditActorSchema = auditEntrySchema.pick({ actorId: true, actorName: true });
+export type AuditActor = z.infer<typeof auditActorSchema>;
+
+/** One row a command: its `pending` entry gives way to its outcome. A late answer keeps its own. */
+export function withOutcomesMerged(entries: readonly AuditEntry[]): AuditEntry[] {
+  const settled = new Set(
+    entries.filter(({ result }) => result !== "pending").map(({ commandId }) => commandId),
+  );
+  return entries.filter(({ result, commandId }) => result !== "pending" || !settled.has(commandId));
+}

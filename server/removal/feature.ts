@@ -1,3 +1,47 @@
-import type { Feature } from "../feature";
+import { deleteAccountSchema } from "@svr/domain/accounts";
+import { checkCredentials } from "../accounts/sessions";
+import type { Feature, Services } from "../feature";
+import { idParams, NO_CONTENT } from "../http/api";
+import { ProblemError } from "../problem";
+import { lockedStandingOf, requiring } from "../vehicles/access";
+import { deleteAccount } from "./delete-account";
+import { unpair } from "./unpair";
 
-export const removalFeature = (): Feature => ({});
+export const removalFeature = (services: Services): Feature => ({
+  routes(api) {
+    api.delete(
+      "/vehicles/:id",
+      {
+        schema: {
+          summary: "Unpair a vehicle and revoke its passes. Its history stays",
+          params: idParams,
+          response: NO_CONTENT,
+        },
+      },
+      async ({ user, params }, reply) => {
+        await services.transact(async (tx) => {
+          const { vehicle } = requiring("manage", await lockedStandingOf(tx, user.id, params.id));
+          await unpair(tx, vehicle, user.id);
+        });
+        return reply.code(204).send();
+      },
+    );
+
+    api.delete(
+      "/me",
+      {
+        schema: {
+          summary: "Delete the account, with its vehicles, rides and passes",
+          body: deleteAccountSchema,
+          response: NO_CONTENT,
+        },
+      },
+      async ({ user, body, ip }, reply) => {
+        const isRight = await checkCredentials(services, { ...body, email: user.email }, ip);
+        if (!isRight) throw new ProblemError("wrong_password");
+        await services.transact((tx) => deleteAccount(tx, user));
+        return reply.code(204).send();
+      },
+    );
+  },
+});

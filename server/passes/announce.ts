@@ -1,0 +1,81 @@
+import { allows } from "@svr/domain/access";
+import type { Language } from "@svr/domain/accounts";
+import type { Services } from "../feature";
+import { queueMail, type Letter } from "../mail/queue";
+import type { PassRow } from "../store/tables";
+import type { Tx } from "../store/transaction";
+import { announceAccess, standingOf } from "../vehicles/access";
+import { lockDevices, readDeviceState } from "../vehicles/device-state";
+import { allPasses, statusOf, type NamedPass } from "./queries";
+
+const PASSES_PER_TRANSACTION = 50;
+
+// The guest goes unnamed: a mail may still be in the queue when they delete their account.
+const LEFT_UNLOCKED: Record<Language, (vehicle: string) => Letter> = {
+  en: (vehicle) => ({
+    subject: `${vehicle} is still unlocked`,
+    text: `A pass for ${vehicle} has ended while the vehicle was unlocked, and your guest cannot lock it now.\n\nOpen Smart Vehicle Remote to check on it.\n`,
+  }),
+  de: (vehicle) => ({
+    subject: `${vehicle} ist noch entriegelt`,
+    text: `Ein Schlüssel für ${vehicle} ist abgelaufen oder wurde beendet, während das Fahrzeug entriegelt war. Dein Gast kann es jetzt nicht verriegeln.\n\nÖffne Smart Vehicle Remote und sieh nach.\n`,
+  }),
+};
+
+/** When the clock next changes what the holder may do. */
+export function nextAnnouncement(pass: PassRow, now: number): number | null {
+  if (pass.holderId === null) return null;
+  const status = statusOf(pass, now);
+  return status === "invited" ? pass.startsAt : status === "active" ? pass.endsAt : null;
+}
+
+async function mailLeftUnlocked(tx: Tx, { ownerId, vehicleNickname }: NamedPass): Promise<void> {
+  const { email, language } = await tx.db
+    .selectFrom("users")
+    .select(["email", "language"])
+    .where("id", "=", ownerId)
+    .executeTakeFirstOrThrow();
+  await queueMail(tx, email, LEFT_UNLOCKED[language](vehicleNickname));
+}
+
+/** Tells owner and holder of a stored change. `hasJustEnded` is for a pass that was in use. */
+export async function announcePass(tx: Tx, pass: NamedPass, hasJustEnded: boolean): Promise<void> {
+  const { vehicleId, holderId, ownerId } = pass;
+  if (holderId === null) return announceAccess(tx, ownerId, { vehicleId, ended: null });
+
+  const { access, vehicle } = await standingOf(tx.db, holderId, vehicleId, tx.now());
+  const ended = access.role === "former_guest" ? access.cause : null;
+  announceAccess(tx, holderId, { vehicleId, ended });
+  if (vehicle.unpairedAt !== null) return;
+
+  const leftUnlocked =
+    hasJustEnded &&
+    !allows(access, "unlock") &&
+    (await readDeviceState(tx.db, pass.deviceId)).snapshot.locked === false;
+  announceAccess(tx, ownerId, { vehicleId, ended: null, ...(leftUnlocked && { leftUnlocked }) });
+  if (leftUnlocked) await mailLeftUnlocked(tx, pass);
+}
+
+/** Announces the passes that have started or ended by the clock. Access never waits for this. */
+export async function announceDue({ db, clock, transact }: Services): Promise<void> {
+  for (;;) {
+    const now = clock.now();
+    const found = await allPasses(db)
+      .where("announceAt", "<=", now)
+      .limit(PASSES_PER_TRANSACTION)
+      .execute();
+    if (found.length === 0) return;
+    const ids = found.map(({ id }) => id);
+    const deviceIds = found.map(({ deviceId }) => deviceId);
+    await transact(async (tx) => {
+      await lockDevices(tx, deviceIds);
+      // Another instance, or an edit, may have got there first.
+      const due = allPasses(tx.db).where("passes.id", "in", ids).where("announceAt", "<=", now);
+      for (const pass of await due.execute()) {
+        const announceAt = nextAnnouncement(pass, now);
+        await tx.db.updateTable("passes").set({ announceAt }).where("id", "=", pass.id).execute();
+        await announcePass(tx, pass, announceAt === null);
+      }
+    });
+  }
+}

@@ -1,0 +1,65 @@
+import type { User } from "@svr/domain/accounts";
+import { NOWHERE } from "@svr/domain/telemetry/position";
+import type { Snapshot } from "@svr/domain/telemetry/snapshot";
+import { signOut } from "../accounts/sessions";
+import { closePass } from "../passes/changes";
+import { allPasses, openPasses } from "../passes/queries";
+import type { Tx } from "../store/transaction";
+import { lockDevices, readDeviceStates, saveDeviceStates } from "../vehicles/device-state";
+import { unpair } from "./unpair";
+
+/** The units that the user owns, has owned or has been invited to. */
+async function deviceIdsOf({ db }: Tx, user: User): Promise<string[]> {
+  const rows = await db
+    .selectFrom("vehicles")
+    .select("deviceId")
+    .where("ownerId", "=", user.id)
+    .union(allPasses(db).clearSelect().select("deviceId").where("inviteeEmail", "=", user.email))
+    .execute();
+  return rows.map(({ deviceId }) => deviceId);
+}
+
+async function endAccess(tx: Tx, user: User): Promise<void> {
+  const owned = tx.db.selectFrom("vehicles").selectAll().where("ownerId", "=", user.id);
+  for (const vehicle of await owned.where("unpairedAt", "is", null).execute()) {
+    await unpair(tx, vehicle, user.id);
+  }
+  const offered = openPasses(tx.db, tx.now()).where("inviteeEmail", "=", user.email);
+  for (const pass of await offered.execute()) await closePass(tx, pass, "declined", user.id);
+}
+
+/** A unit forgets the user as its rider, and where it stood unless someone else has it paired. */
+async function forgetOnDevices(tx: Tx, userId: string, deviceIds: string[]): Promise<void> {
+  const pairings = await tx.db
+    .selectFrom("vehicles")
+    .select("deviceId")
+    .where("deviceId", "in", deviceIds)
+    .where("unpairedAt", "is", null)
+    .execute();
+  const paired = new Set(pairings.map(({ deviceId }) => deviceId));
+  const forget = (deviceId: string, snapshot: Snapshot): Snapshot => ({
+    ...snapshot,
+    riderId: snapshot.riderId === userId ? null : snapshot.riderId,
+    starter: snapshot.starter?.userId === userId ? null : snapshot.starter,
+    whereabouts: paired.has(deviceId) ? snapshot.whereabouts : NOWHERE,
+  });
+  const devices = await readDeviceStates(tx.db, deviceIds);
+  await saveDeviceStates(
+    tx,
+    devices.map((device) => ({ ...device, snapshot: forget(device.deviceId, device.snapshot) })),
+  );
+}
+
+export async function deleteAccount(tx: Tx, user: User): Promise<void> {
+  const deviceIds = await deviceIdsOf(tx, user);
+  if (deviceIds.length > 0) {
+    await lockDevices(tx, deviceIds);
+    await endAccess(tx, user);
+    await forgetOnDevices(tx, user.id, deviceIds);
+  }
+  await signOut(tx, user.id, null);
+  // These two know the user only by address. All else is deleted with the user's row.
+  await tx.db.deleteFrom("passes").where("inviteeEmail", "=", user.email).execute();
+  await tx.db.deleteFrom("mail").where("recipient", "=", user.email).execute();
+  await tx.db.deleteFrom("users").where("id", "=", user.id).execute();
+}

@@ -1,0 +1,71 @@
+import type { ExpoConfig } from "expo/config";
+import { APP_SCHEME } from "../domain/links.ts";
+import german from "./i18n/de/system.json";
+import english from "./i18n/en/system.json";
+
+const APP_ID = process.env.APP_ID ?? "app.smartvehicleremote";
+const mapsKeys = {
+  android: process.env.GOOGLE_MAPS_ANDROID_KEY,
+  ios: process.env.GOOGLE_MAPS_IOS_KEY,
+};
+
+const config: ExpoConfig = {
+  name: "Smart Vehicle Remote",
+  slug: "smart-vehicle-remote",
+  version: "0.1.0",
+  scheme: APP_SCHEME,
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  locales: { en: { ios: english }, de: { ios: german } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSLocalNetworkUsageDescription: english.NSLocalNetworkUsageDescription,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+  },
+  web: { output: "single" },
+  extra: { hasMapsKey: { android: Boolean(mapsKeys.android), ios: Boolean(mapsKeys.ios) } },
+  plugins: [
+    // Android cannot allow plain HTTP by address range, so api/address.ts holds that line.
+    ["expo-build-properties", { android: { usesCleartextTraffic: true } }],
+    [
+      "expo-camera",
+      {
+        cameraPermission: english.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: english.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ["expo-localization", { supportedLocales: ["en", "de"] }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    "expo-notifications",
+    "@react-native-community/datetimepicker",
+    [
+      "react-native-maps",
+      { androidGoogleMapsApiKey: mapsKeys.android, iosGoogleMapsApiKey: mapsKeys.ios },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { Pressable } from "react-native";
+import { PRESSED_OPACITY, TOUCH, usePalette, type Palette } from "utils/theme";
+import { Icon, type Glyph } from "./Icon";
+
+interface Props {
+  glyph: Glyph;
+  label: string;
+  onPress: () => void;
+  tone?: keyof Palette;
+  /** The colour of the circle behind the icon. */
+  ground?: keyof Palette;
+  testID?: string;
+}
+
+export function IconButton({ glyph, label, tone, ground, ...rest }: Props): ReactNode {
+  const palette = usePalette();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={({ pressed }) => ({
+        width: TOUCH,
+        height: TOUCH,
+        borderRadius: TOUCH / 2,
+        alignItems: "center",
+        justifyContent: "center",
+        backgroundColor: ground && palette[ground],
+        opacity: pressed ? PRESSED_OPACITY : 1,
+      })}
+      {...rest}
+    >
+      <Icon glyph={glyph} tone={tone} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,66 @@
+import BlockIcon from "@material-symbols/svg-400/rounded/block.svg";
+import OfflineIcon from "@material-symbols/svg-400/rounded/cloud_off.svg";
+import ErrorIcon from "@material-symbols/svg-400/rounded/error.svg";
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { hasCode, isDenied } from "api/errors";
+import { explain } from "utils/explain";
+import { useFormat } from "utils/format";
+import { GAP, GUTTER } from "utils/theme";
+import { Banner } from "./Banner";
+import { Busy } from "./Busy";
+import { Notice } from "./Notice";
+import { PillButton } from "./PillButton";
+
+interface Props<Data> {
+  query: Pick<UseQueryResult<Data>, "data" | "error" | "dataUpdatedAt"> & { refetch(): unknown };
+  /** Set in a screen with the `fill` layout, which has no padding of its own. */
+  inset?: boolean;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's data, or else that it is loading, has failed or is no longer the user's. */
+export function QueryView<Data>({ query, inset, children }: Props<Data>): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { data, error } = query;
+
+  if (isDenied(error)) {
+    return <Notice glyph={BlockIcon} tone="danger" testID="access-revoked" {...explain(error)} />;
+  }
+  if (hasCode(error, "not_found")) {
+    return <Notice glyph={ErrorIcon} tone="muted" testID="not-found" {...explain(error)} />;
+  }
+  if (data === undefined && error) {
+    const glyph = hasCode(error, "unreachable") ? OfflineIcon : ErrorIcon;
+    return (
+      <Notice glyph={glyph} tone="warning" testID="load-failed" {...explain(error)}>
+        <PillButton look="outlined" label={t("common.retry")} onPress={query.refetch} />
+      </Notice>
+    );
+  }
+  if (data === undefined) {
+    return (
+      <View style={{ flexGrow: 1, justifyContent: "center", padding: 24 }}>
+        <Busy large />
+      </View>
+    );
+  }
+  return (
+    <>
+      {error && (
+        <View style={inset && { marginHorizontal: GUTTER, marginBottom: GAP }}>
+          <Banner
+            glyph={OfflineIcon}
+            title={explain(error).title}
+            detail={t("common.lastUpdated", { time: format.moment(query.dataUpdatedAt) })}
+            testID="last-updated"
+          />
+        </View>
+      )}
+      {children(data)}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import ChevronIcon from "@material-symbols/svg-400/rounded/chevron_right.svg";
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet, View, type PressableProps } from "react-native";
+import { CORNER, GAP, GUTTER, PRESSED_OPACITY, usePalette, type Tone } from "utils/theme";
+import { Icon, IconDisc, type Glyph } from "./Icon";
+import { Text } from "./Text";
+
+export interface RowProps extends Pick<
+  PressableProps,
+  "role" | "aria-checked" | "aria-label" | "aria-busy" | "testID"
+> {
+  title: string;
+  /** A muted line, or anything else to go under the title. */
+  detail?: ReactNode;
+  glyph?: Glyph;
+  tone?: Tone;
+  /** Takes the place of the chevron that a tappable row has. Null leaves the end empty. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+export function Row({ title, detail, glyph, tone, trailing, ...rest }: RowProps): ReactNode {
+  const card = [styles.row, { backgroundColor: usePalette().card }];
+  const content = (
+    <>
+      {glyph && <IconDisc glyph={glyph} tone={tone} />}
+      <View style={styles.words}>
+        <Text kind="strong">{title}</Text>
+        {typeof detail === "string" ? (
+          <Text kind="caption" tone="muted">
+            {detail}
+          </Text>
+        ) : (
+          detail
+        )}
+      </View>
+      {trailing === undefined && rest.onPress ? (
+        <Icon glyph={ChevronIcon} tone="muted" />
+      ) : (
+        trailing
+      )}
+    </>
+  );
+  if (!rest.onPress) {
+    return (
+      <View style={card} testID={rest.testID}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [
+        card,
+        { opacity: rest.disabled ? 0.5 : pressed ? PRESSED_OPACITY : 1 },
+      ]}
+      {...rest}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 72,
+    paddingHorizontal: GUTTER,
+    paddingVertical: GAP,
+    borderRadius: CORNER,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: GAP,
+  },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,107 @@
+import type { DistanceUnit } from "@svr/domain/accounts";
+import type { Point } from "@svr/domain/geo";
+import { inUnit } from "@svr/domain/units";
+import { useCalendars, useLocales } from "expo-localization";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { useMe } from "api/account";
+import { serverNow } from "api/serverTime";
+
+/** ISO 8601, or epoch milliseconds. */
+type Time = string | number;
+
+/** Figures in the user's unit and language, and times in the phone's zone. */
+export interface Format {
+  unit: DistanceUnit;
+  locale: string;
+  number(value: number, decimals?: number): string;
+  percent(value: number): string;
+  /** In metres or feet when near, else as `km` does. */
+  distance(metres: number): string;
+  /** Kilometres or miles, with one decimal under 10. */
+  km(km: number): string;
+  speed(kmh: number): string;
+  duration(seconds: number): string;
+  coordinates(point: Point): string;
+  time(at: Time): string;
+  /** Weekday and date, with the year unless it is this one. */
+  day(at: Time): string;
+  dateTime(at: Time): string;
+  /** The time, with its date unless that is today. */
+  moment(at: Time): string;
+}
+
+export const METRES_PER_FOOT = 0.3048;
+
+function createFormat(locale: string, unit: DistanceUnit, uses24Hours: boolean | null): Format {
+  const clock: Intl.DateTimeFormatOptions = {
+    timeStyle: "short",
+    ...(uses24Hours !== null && { hourCycle: uses24Hours ? "h23" : "h12" }),
+  };
+  const date = { weekday: "short", day: "numeric", month: "short" } as const;
+  const times = new Intl.DateTimeFormat(locale, clock);
+  const days = new Intl.DateTimeFormat(locale, date);
+  const daysWithYear = new Intl.DateTimeFormat(locale, { ...date, year: "numeric" });
+  const percents = new Intl.NumberFormat(locale, { style: "percent" });
+  const numbers: Intl.NumberFormat[] = [];
+
+  const number = (value: number, decimals = 0) =>
+    (numbers[decimals] ??= new Intl.NumberFormat(locale, {
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
+    })).format(value);
+  const km = (value: number) => {
+    const shown = inUnit(value, unit);
+    return `${number(shown, shown < 9.95 ? 1 : 0)} ${unit}`;
+  };
+  const time = (at: Time) => times.format(new Date(at));
+  const day = (at: Time) => {
+    const isThisYear = new Date(at).getFullYear() === new Date(serverNow()).getFullYear();
+    return (isThisYear ? days : daysWithYear).format(new Date(at));
+  };
+  const dateTime = (at: Time) => `${day(at)}, ${time(at)}`;
+
+  return {
+    unit,
+    locale,
+    number,
+    km,
+    time,
+    day,
+    dateTime,
+    percent: (value) => percents.format(value / 100),
+    distance(metres) {
+      const [small, name] = unit === "mi" ? [metres / METRES_PER_FOOT, "ft"] : [metres, "m"];
+      return small < 999.5 ? `${number(small)} ${name}` : km(metres / 1000);
+    },
+    speed: (kmh) => `${number(inUnit(kmh, unit))} ${unit === "mi" ? "mph" : "km/h"}`,
+    duration(seconds) {
+      if (seconds < 59.5) return `${Math.round(seconds)} s`;
+      const minutes = Math.round(seconds / 60);
+      return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+    },
+    // Always with points, so that it can be pasted into any map.
+    coordinates: ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+    moment: (at) => (day(at) === day(serverNow()) ? time(at) : dateTime(at)),
+  };
+}
+
+let latest: { key: string; format: Format } | undefined;
+
+/** Intl's formatters are slow to make, so the rows of a list share one set. */
+function sharedFormat(...settings: Parameters<typeof createFormat>): Format {
+  const key = settings.join();
+  if (latest?.key !== key) latest = { key, format: createFormat(...settings) };
+  return latest.format;
+}
+
+export function useFormat(): Format {
+  const { language } = useTranslation().i18n;
+  const locale = useLocales().find(({ languageCode }) => languageCode === language)?.languageTag;
+  const [{ uses24hourClock }] = useCalendars();
+  const unit = useMe().data?.unit ?? "km";
+  return useMemo(
+    () => sharedFormat(locale ?? language, unit, uses24hourClock),
+    [locale, language, unit, uses24hourClock],
+  );
+}

@@ -1,0 +1,73 @@
+import type { Point } from "@svr/domain/geo";
+import { useQuery } from "@tanstack/react-query";
+import { useEffect, useMemo, useState } from "react";
+import { queryClient } from "api/cache";
+import { useServerInfo } from "api/server";
+import { locator } from "./locator";
+import type { LocationAccess, Reading } from "./locator.types";
+
+export interface PhoneFix extends Point {
+  accuracyM: number | null;
+  speedKmh: number | null;
+  headingDeg: number | null;
+}
+
+export interface PhonePosition {
+  /** Undefined until the system has answered. */
+  access: LocationAccess | undefined;
+  fix: PhoneFix | null;
+  /** On a demo server the fix is a place in its map, and the screen must say so. */
+  isStandIn: boolean;
+  /** Shows the system's question. */
+  ask: () => Promise<void>;
+}
+
+const ACCESS_KEY = ["location-access"];
+
+async function ask(): Promise<void> {
+  queryClient.setQueryData(ACCESS_KEY, await locator.ask());
+}
+
+// iOS writes an unknown speed or heading as -1, and a browser as NaN.
+const known = (value: number | null): number | null =>
+  value !== null && value >= 0 ? value : null;
+
+function fixOf({ coords }: Reading): PhoneFix {
+  const speed = known(coords.speed);
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyM: known(coords.accuracy),
+    speedKmh: speed === null ? null : speed * 3.6,
+    headingDeg: known(coords.heading),
+  };
+}
+
+/** Where the phone is, while `enabled`. `precise` gives a fix a second, for guidance. */
+export function usePhonePosition({ enabled = true, precise = false } = {}): PhonePosition {
+  const standIn = useServerInfo().data?.demo?.position;
+  // As a query it is read again when the user comes back from the system's settings.
+  const { data: access } = useQuery({
+    queryKey: ACCESS_KEY,
+    queryFn: locator.access,
+    meta: { persist: false },
+  });
+  const [fix, setFix] = useState<PhoneFix | null>(null);
+  const isWatching = enabled && access === "granted" && !standIn;
+
+  useEffect(() => {
+    if (!isWatching) return;
+    // With the phone's location switched off there is no fix, which every caller handles.
+    const watching = locator.watch(precise, (reading) => setFix(fixOf(reading))).catch(() => null);
+    return () => {
+      void watching.then((stop) => stop?.());
+      setFix(null);
+    };
+  }, [isWatching, precise]);
+
+  return useMemo(() => {
+    if (!standIn) return { access, fix, isStandIn: false, ask };
+    const standing = { ...standIn, accuracyM: 5, speedKmh: 0, headingDeg: null };
+    return { access: "granted", fix: standing, isStandIn: true, ask };
+  }, [access, fix, standIn]);
+}

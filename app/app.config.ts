@@ -1,5 +1,7 @@
+// Lets this file import TypeScript, which Expo alone cannot.
+import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
-import { APP_SCHEME } from "../domain/links.ts";
+import { APP_SCHEME } from "../domain/links";
 import german from "./i18n/de/system.json";
 import english from "./i18n/en/system.json";
 

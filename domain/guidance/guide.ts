@@ -44,7 +44,7 @@ const LAST_STRETCH_M = 150;
 /** Asking again from the same place would only give the same route. */
 const ASK_AGAIN_AFTER_M = 50;
 /** The wait doubles with each request, until a route has been followed for a while. */
-const BACK_OFF_MS = { first: 4 * SECOND, longest: 32 * SECOND };
+const BACK_OFF_MS = { first: 10 * SECOND, longest: 30 * SECOND };
 const SETTLED_AFTER_M = 150;
 
 /** The progress of a trip that begins at `from`. */

@@ -1,0 +1,62 @@
+import { distanceM, type Point } from "@svr/domain/geo";
+import type { Page } from "@svr/domain/pages";
+import { MAX_QUERY_LENGTH, type Charger, type MapInfo, type Place } from "@svr/domain/places";
+import { nearestFirst } from "@svr/domain/reach";
+import { HOUR } from "@svr/domain/time";
+import type { Destination } from "@svr/domain/trips";
+import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { queryClient } from "./cache";
+import { api } from "./client";
+
+/** Far more than one battery reaches, and well within the 2 MB that Android reads back. */
+const KEPT_CHARGERS = 2000;
+const KEPT_RECENTS = 8;
+const SAME_PLACE_M = 20;
+
+/** The cache belongs to one account and is wiped at sign-out, and so are these. */
+const RECENTS_KEY = ["recent-places"];
+
+export const useMapInfo = (): UseQueryResult<MapInfo> =>
+  useQuery({
+    queryKey: ["map"],
+    queryFn: ({ signal }) => api.get<MapInfo>("/map", { signal }),
+    staleTime: HOUR,
+  });
+
+/** The map's chargers, kept on the phone. Of a whole country's, those around `near`. */
+export function useChargers(near: Point | null): UseQueryResult<Charger[]> {
+  return useQuery({
+    queryKey: ["chargers"],
+    async queryFn({ signal }) {
+      const { items } = await api.get<Page<Charger>>("/chargers", { signal });
+      return (near ? nearestFirst(items, near) : items).slice(0, KEPT_CHARGERS);
+    },
+    staleTime: HOUR,
+  });
+}
+
+/** Each keystroke asks anew and cancels the last call. The last answer shows meanwhile. */
+export function usePlaces(text: string, near: Point | null): UseQueryResult<Place[]> {
+  const query = { q: text.slice(0, MAX_QUERY_LENGTH), near: near && `${near.lat},${near.lng}` };
+  return useQuery({
+    queryKey: ["places", query.q],
+    queryFn: text
+      ? async ({ signal }) => (await api.get<Page<Place>>("/places", { query, signal })).items
+      : skipToken,
+    placeholderData: text ? keepPreviousData : undefined,
+    gcTime: 0,
+    meta: { persist: false },
+  });
+}
+
+export const useRecentPlaces = (): Destination[] =>
+  useQuery<Destination[]>({ queryKey: RECENTS_KEY, queryFn: skipToken }).data ?? [];
+
+export function rememberPlace(place: Destination): void {
+  queryClient.setQueryData<Destination[]>(RECENTS_KEY, (recents = []) =>
+    [place, ...recents.filter((old) => distanceM(old, place) > SAME_PLACE_M)].slice(
+      0,
+      KEPT_RECENTS,
+    ),
+  );
+}

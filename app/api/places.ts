@@ -1,11 +1,19 @@
+import type { Alert } from "@svr/domain/alerts";
 import { distanceM, type Point } from "@svr/domain/geo";
 import type { Page } from "@svr/domain/pages";
 import { MAX_QUERY_LENGTH, type Charger, type MapInfo, type Place } from "@svr/domain/places";
 import { nearestFirst } from "@svr/domain/reach";
 import { HOUR } from "@svr/domain/time";
 import type { Destination } from "@svr/domain/trips";
-import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { queryClient } from "./cache";
+import {
+  keepPreviousData,
+  queryOptions,
+  skipToken,
+  useQueries,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { keys, queryClient } from "./cache";
 import { api } from "./client";
 
 /** Far more than one battery reaches, and well within the 2 MB that Android reads back. */
@@ -23,9 +31,9 @@ export const useMapInfo = (): UseQueryResult<MapInfo> =>
     staleTime: HOUR,
   });
 
-/** The map's chargers, kept on the phone. Of a whole country's, those around `near`. */
-export function useChargers(near: Point | null): UseQueryResult<Charger[]> {
-  return useQuery({
+/** Of a whole country's chargers, those around `near` are kept. */
+const chargersQuery = (near: Point | null) =>
+  queryOptions({
     queryKey: ["chargers"],
     async queryFn({ signal }) {
       const { items } = await api.get<Page<Charger>>("/chargers", { signal });
@@ -33,7 +41,13 @@ export function useChargers(near: Point | null): UseQueryResult<Charger[]> {
     },
     staleTime: HOUR,
   });
-}
+
+/** Puts the map's chargers on the phone, before the day that it has no connection. */
+export const keepChargers = (near: Point): Promise<void> =>
+  queryClient.prefetchQuery(chargersQuery(near));
+
+export const useChargers = (near: Point | null): UseQueryResult<Charger[]> =>
+  useQuery(chargersQuery(near));
 
 /** Each keystroke asks anew and cancels the last call. The last answer shows meanwhile. */
 export function usePlaces(text: string, near: Point | null): UseQueryResult<Place[]> {
@@ -59,4 +73,17 @@ export function rememberPlace(place: Destination): void {
       KEPT_RECENTS,
     ),
   );
+}
+
+/** The open alerts that someone may have to get to. */
+export function useEmergencies(vehicleIds: string[]): Alert[] {
+  return useQueries({
+    queries: vehicleIds.map((id) => ({
+      queryKey: keys.vehicle(id, "emergencies"),
+      queryFn: ({ signal }: { signal: AbortSignal }) =>
+        api.get<Page<Alert>>(`/vehicles/${id}/alerts`, { query: { status: "open" }, signal }),
+    })),
+    combine: (pages) =>
+      pages.flatMap(({ data }) => data?.items ?? []).filter((one) => one.severity === "critical"),
+  });
 }

@@ -49,12 +49,14 @@ async function deliverStop(): Promise<void> {
 
 async function readTrip(signal: AbortSignal): Promise<Followed> {
   await deliverStop();
-  const [running] = (await api.get<Page<Trip>>("/trips", { signal })).items;
+  // A dead link must show before the last frame runs out, or "Mirroring" would be a guess.
+  const options = { signal, timeoutMs: FRAME_EVERY_MS };
+  const [running] = (await api.get<Page<Trip>>("/trips", options)).items;
   if (running) return { trip: pastStream(running) };
   const last = cachedTrip();
   if (last?.status !== "running") return { trip: last };
   // It has ended while the phone was not listening, perhaps by arriving.
-  return { trip: await api.get<Trip>(`/trips/${last.id}`, { signal }).catch(unlessGone) };
+  return { trip: await api.get<Trip>(`/trips/${last.id}`, options).catch(unlessGone) };
 }
 
 const tripQuery = queryOptions({

@@ -1,5 +1,48 @@
+import TripIcon from "@material-symbols/svg-400/rounded/navigation-fill.svg";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { manoeuvreText, roundedText, stateText } from "@svr/domain/display/phrases";
+import type { View } from "@svr/domain/guidance/countdown";
+import type { Trip } from "@svr/domain/trips";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useTrip } from "api/trips";
+import { useGuidanceView } from "utils/guidance";
+import { Row } from "./Row";
+import { TripWatcher } from "./TripWatcher";
 
+function summaryOf(view: View): string | null {
+  if (view.state === "idle") return null;
+  const { language } = view.frame;
+  if (view.state !== "guiding") return stateText(view.state, language);
+  return `${roundedText(view.distance, language)} · ${manoeuvreText(view.manoeuvre, language)}`;
+}
+
+function RunningTrip({ trip }: { trip: Trip }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name } = trip.to;
+  const lines = [summaryOf(useGuidanceView())];
+  if (trip.mirrorReason) lines.push(t("navigation.mirror.wentOff"));
+  return (
+    <Row
+      glyph={TripIcon}
+      tone="info"
+      title={name ? t("navigation.banner.to", { name }) : t("navigation.banner.running")}
+      detail={lines.filter(Boolean).join("\n") || undefined}
+      onPress={() => navigation.navigate("Navigation", { vehicleId: trip.vehicleId ?? undefined })}
+      testID="trip-banner"
+    />
+  );
+}
+
+/** The way back into a running trip, also after the app was closed. */
 export function TripBanner(): ReactNode {
-  return null;
+  const { data: trip } = useTrip();
+  const isFocused = useIsFocused();
+  return (
+    <>
+      {isFocused && <TripWatcher />}
+      {isFocused && trip?.status === "running" && <RunningTrip trip={trip} />}
+    </>
+  );
 }

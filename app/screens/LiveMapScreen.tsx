@@ -1,7 +1,129 @@
-import type { ReactNode } from "react";
+import ChargerIcon from "@material-symbols/svg-400/rounded/ev_station.svg";
+import NoPositionIcon from "@material-symbols/svg-400/rounded/location_off.svg";
+import NavigateIcon from "@material-symbols/svg-400/rounded/navigation-fill.svg";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import type { Point } from "@svr/domain/geo";
+import { nearestFirst } from "@svr/domain/reach";
+import type { Vehicle } from "@svr/domain/vehicles";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useChargers } from "api/places";
+import { useVehicle } from "api/vehicles";
+import { MapPane } from "components/map/MapPane";
+import { GROWING_MAP, MapColumn } from "components/navigation/MapColumn";
+import { MapCredit } from "components/navigation/MapCredit";
+import { chargerMark, chargerName } from "components/navigation/marks";
+import { ChargerRow } from "components/navigation/PlaceRow";
+import { Whereabouts } from "components/navigation/Whereabouts";
+import { Notice } from "components/Notice";
+import { PillButton } from "components/PillButton";
+import { QueryView } from "components/QueryView";
 import { Screen } from "components/Screen";
+import { SwitchRow } from "components/ToggleRows";
 import type { ScreenProps } from "types";
+import { explain } from "utils/explain";
+import { pointOf } from "utils/goal";
+import { usePhonePosition } from "utils/usePhonePosition";
 
-export function LiveMapScreen({ route }: ScreenProps<"LiveMap">): ReactNode {
-  return <Screen title={route.name} />;
+const [CHARGERS_IN_VIEW, CHARGERS_DRAWN] = [3, 40];
+const LEAST_SPAN_M = 150;
+
+function LiveMap({ vehicle, point }: { vehicle: Vehicle; point: Point }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { accuracyM } = vehicle.state;
+  const phone = usePhonePosition({ enabled: useIsFocused() });
+  const list = useChargers(point);
+  const [showsChargers, setShowsChargers] = useState(false);
+  const [chosenId, setChosenId] = useState<string>();
+
+  const chargers = nearestFirst((showsChargers && list.data) || [], point).slice(0, CHARGERS_DRAWN);
+  const chosen = chargers.find(({ id }) => id === chosenId) ?? chargers[0];
+  const whyNone = list.data
+    ? t("navigation.live.noChargers")
+    : list.error
+      ? explain(list.error).title
+      : t("common.loading");
+
+  return (
+    <MapColumn>
+      <MapPane
+        interactive
+        label={t("navigation.live.map", { name: vehicle.nickname })}
+        camera={
+          chosen
+            ? { fit: [point, ...chargers.slice(0, CHARGERS_IN_VIEW)] }
+            : { follow: point, spanM: Math.max(LEAST_SPAN_M, 3 * (accuracyM ?? 0)) }
+        }
+        pin={{ point, accuracyM }}
+        markers={chargers.map((charger) => ({
+          ...chargerMark(charger, () => setChosenId(charger.id)),
+          tone: charger === chosen ? "info" : "muted",
+        }))}
+        style={GROWING_MAP}
+      />
+      {chosen ? (
+        <ChargerRow
+          charger={chosen}
+          near={point}
+          onPress={() =>
+            navigation.navigate("Navigation", {
+              ...pointOf(chosen),
+              name: chargerName(chosen),
+              vehicleId: vehicle.id,
+            })
+          }
+        />
+      ) : null}
+      <Whereabouts state={vehicle.state} point={point} phone={phone} />
+      <SwitchRow
+        glyph={ChargerIcon}
+        tone={showsChargers ? "info" : "muted"}
+        title={t("navigation.live.charging")}
+        detail={showsChargers && !chosen ? whyNone : undefined}
+        value={showsChargers}
+        onChange={setShowsChargers}
+        testID="nearby-charging"
+      />
+      <MapCredit />
+    </MapColumn>
+  );
+}
+
+export function LiveMapScreen({ navigation, route }: ScreenProps<"LiveMap">): ReactNode {
+  const { t } = useTranslation();
+  const { vehicleId } = route.params;
+  const query = useVehicle(vehicleId, { poll: useIsFocused() });
+  const point = pointOf(query.data?.state);
+  const name = query.data?.nickname;
+
+  const footer = point && (
+    <PillButton
+      glyph={NavigateIcon}
+      label={t("navigation.live.navigate")}
+      onPress={() =>
+        navigation.navigate("Navigation", { ...point, name, targetVehicleId: vehicleId })
+      }
+      testID="navigate-here"
+    />
+  );
+  return (
+    <Screen layout="fill" title={name} footer={footer} testID="live-map">
+      <QueryView query={query} inset>
+        {(vehicle) => {
+          if (point) return <LiveMap vehicle={vehicle} point={point} />;
+          const cause = vehicle.permissions.viewLocation ? "unknown" : "withheld";
+          return (
+            <Notice
+              glyph={NoPositionIcon}
+              tone="muted"
+              title={t(`navigation.live.${cause}.title`)}
+              detail={t(`navigation.live.${cause}.detail`)}
+              testID="no-position"
+            />
+          );
+        }}
+      </QueryView>
+    </Screen>
+  );
 }

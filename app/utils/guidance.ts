@@ -23,7 +23,7 @@ export function useGuide(tripId: string | undefined, frame: Frame | null): void 
   );
 
   useEffect(() => {
-    if (!guide || !frame) return viewStore.set(IDLE);
+    if (!guide || !frame) return;
     const { countdown, announcer } = guide;
     countdown.take(frame, serverNow());
     const redraw = () => {
@@ -35,7 +35,10 @@ export function useGuide(tripId: string | undefined, frame: Frame | null): void 
     };
     const timer = setInterval(redraw, REDRAW_MS);
     redraw();
-    return () => clearInterval(timer);
+    return () => {
+      clearInterval(timer);
+      viewStore.set(IDLE);
+    };
   }, [guide, frame]);
 
   useEffect(() => (guide ? hush : undefined), [guide]);

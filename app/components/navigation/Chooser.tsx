@@ -1,0 +1,83 @@
+import ClearIcon from "@material-symbols/svg-400/rounded/close.svg";
+import { useIsFocused } from "@react-navigation/native";
+import { parseCoordinates } from "@svr/domain/places";
+import type { Destination } from "@svr/domain/trips";
+import type { ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { hasCode } from "api/errors";
+import { useMapInfo, usePlaces } from "api/places";
+import { useVehicle } from "api/vehicles";
+import { Banner } from "components/Banner";
+import { IconButton } from "components/IconButton";
+import { Screen } from "components/Screen";
+import { TextField } from "components/TextField";
+import { explain } from "utils/explain";
+import { pointOf } from "utils/goal";
+import { usePhonePosition } from "utils/usePhonePosition";
+import { MapCredit } from "./MapCredit";
+import { SearchResults } from "./SearchResults";
+import { Suggestions } from "./Suggestions";
+
+interface Props {
+  vehicleId: string | undefined;
+  /** Set while the server cannot be reached. */
+  error: unknown;
+  onChoose: (to: Destination, targetVehicleId?: string) => void;
+}
+
+export function Chooser({ vehicleId, error, onChoose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const map = useMapInfo();
+  const pin = pointOf(useVehicle(vehicleId).data?.state);
+  const phone = pointOf(usePhonePosition({ enabled: useIsFocused() && !pin }).fix);
+  const near = pin ?? phone;
+
+  const { control, setValue } = useForm({ defaultValues: { search: "" } });
+  const text = useWatch({ control, name: "search" }).trim();
+  const pasted = parseCoordinates(text);
+  const places = usePlaces(pasted ? "" : text, near);
+  const best = pasted ?? (places.isPlaceholderData ? undefined : places.data?.[0]);
+  const fault = hasCode(map.error, "no_map") ? map.error : error;
+
+  return (
+    <Screen title={t("navigation.title")} testID="chooser">
+      <TextField
+        control={control}
+        name="search"
+        label={t("navigation.search.label")}
+        placeholder={t("navigation.search.placeholder")}
+        rule=""
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="search"
+        onSubmitEditing={() => best && onChoose(best)}
+        trailing={
+          text !== "" && (
+            <IconButton
+              glyph={ClearIcon}
+              tone="muted"
+              label={t("navigation.search.clear")}
+              onPress={() => setValue("search", "")}
+            />
+          )
+        }
+      />
+      {text ? (
+        <SearchResults pasted={pasted} places={places} near={near} onChoose={onChoose} />
+      ) : (
+        <>
+          {fault ? <Banner {...explain(fault)} testID="chooser-fault" /> : null}
+          <Suggestions
+            near={near}
+            centre={near ?? map.data?.centre ?? null}
+            pin={pin && { point: pin, accuracyM: null }}
+            heading={!pin && phone ? { point: phone, degrees: null } : null}
+            onChoose={onChoose}
+          />
+        </>
+      )}
+      <MapCredit />
+    </Screen>
+  );
+}

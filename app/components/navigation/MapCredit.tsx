@@ -1,0 +1,33 @@
+import { openURL } from "expo-linking";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable } from "react-native";
+import { useMapInfo } from "api/places";
+import { Text } from "components/Text";
+import { PRESSED_OPACITY, TOUCH } from "utils/theme";
+
+/** Whose streets and chargers these are. */
+export function MapCredit(): ReactNode {
+  const { t } = useTranslation();
+  const { credit, isDemo } = useMapInfo().data ?? {};
+  const line = (text: string) => (
+    <Text kind="caption" tone="muted" centred testID="map-credit">
+      {text}
+    </Text>
+  );
+  if (!credit) return isDemo && line(t("navigation.demoTown"));
+  return (
+    <Pressable
+      role="link"
+      onPress={() => void openURL(credit.url)}
+      style={({ pressed }) => ({
+        minHeight: TOUCH,
+        marginVertical: -12,
+        justifyContent: "center",
+        opacity: pressed ? PRESSED_OPACITY : 1,
+      })}
+    >
+      {line(credit.text)}
+    </Pressable>
+  );
+}

@@ -1,0 +1,76 @@
+import ChargerIcon from "@material-symbols/svg-400/rounded/ev_station.svg";
+import AddressIcon from "@material-symbols/svg-400/rounded/home.svg";
+import TownIcon from "@material-symbols/svg-400/rounded/location_city.svg";
+import PlaceIcon from "@material-symbols/svg-400/rounded/location_on.svg";
+import PinIcon from "@material-symbols/svg-400/rounded/pin_drop.svg";
+import StreetIcon from "@material-symbols/svg-400/rounded/road.svg";
+import NothingIcon from "@material-symbols/svg-400/rounded/search_off.svg";
+import type { Point } from "@svr/domain/geo";
+import type { Place } from "@svr/domain/places";
+import type { Destination } from "@svr/domain/trips";
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "components/Notice";
+import { QueryView } from "components/QueryView";
+import { useFormat } from "utils/format";
+import { PlaceRow } from "./PlaceRow";
+
+const GLYPHS = {
+  town: TownIcon,
+  street: StreetIcon,
+  address: AddressIcon,
+  place: PlaceIcon,
+  charger: ChargerIcon,
+};
+
+interface Props {
+  /** The position that the text spells out, if it does. */
+  pasted: Point | null;
+  places: UseQueryResult<Place[]>;
+  near: Point | null;
+  onChoose: (to: Destination) => void;
+}
+
+export function SearchResults({ pasted, places, near, onChoose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (pasted) {
+    return (
+      <PlaceRow
+        glyph={PinIcon}
+        title={format.coordinates(pasted)}
+        detail={t("navigation.search.coordinates")}
+        point={pasted}
+        near={near}
+        onPress={() => onChoose(pasted)}
+      />
+    );
+  }
+  return (
+    <QueryView query={places}>
+      {(found) =>
+        found.length === 0 ? (
+          <Notice
+            glyph={NothingIcon}
+            tone="muted"
+            title={t("navigation.search.nothing")}
+            detail={t("navigation.search.nothingAdvice")}
+          />
+        ) : (
+          found.map((place, index) => (
+            <PlaceRow
+              key={index}
+              glyph={GLYPHS[place.kind]}
+              title={place.name}
+              detail={place.area ?? undefined}
+              point={place}
+              near={near}
+              onPress={() => onChoose(place)}
+            />
+          ))
+        )
+      }
+    </QueryView>
+  );
+}

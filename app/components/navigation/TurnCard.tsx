@@ -1,0 +1,105 @@
+import { arrowFor } from "@svr/domain/display/arrows";
+import { laneArrowFor } from "@svr/domain/display/lanes";
+import { manoeuvreText, roundedText, thenText } from "@svr/domain/display/phrases";
+import type { GuidingView } from "@svr/domain/guidance/countdown";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "components/Text";
+import { CORNER, GAP, GUTTER, useIsDark, usePalette } from "utils/theme";
+import { TurnArrow } from "./TurnArrow";
+
+/** Every card that stands in this place is at least this high, so that the map keeps still. */
+export const CARD_HEIGHT = 144;
+
+export function TurnCard({ view }: { view: GuidingView }): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  // The dark theme's bright green would dazzle at night.
+  const [ground, ink] = useIsDark()
+    ? (["accentSoft", "ink"] as const)
+    : (["accent", "onFill"] as const);
+  const { manoeuvre, distance, following, frame } = view;
+  const { language } = frame;
+  const instruction = manoeuvreText(manoeuvre, language);
+
+  return (
+    <View style={[styles.card, { backgroundColor: palette[ground] }]} testID="turn">
+      <View style={styles.turn}>
+        <TurnArrow
+          arrow={arrowFor(manoeuvre)}
+          label={instruction}
+          size={104}
+          tone={ink}
+          testID="turn-arrow"
+        />
+        <View style={styles.words}>
+          <Text kind="display" tone={ink} style={styles.distance} testID="turn-distance">
+            {roundedText(distance, language)}
+          </Text>
+          <Text tone={ink} testID="turn-instruction">
+            {instruction}
+          </Text>
+          <Text kind="heading" tone={ink} numberOfLines={2} testID="turn-street">
+            {manoeuvre.street}
+          </Text>
+        </View>
+      </View>
+      {(following || manoeuvre.lanes) && (
+        <View style={styles.outlook}>
+          {manoeuvre.lanes && (
+            <View style={styles.group} testID="turn-lanes">
+              {manoeuvre.lanes.map((lane, index) => (
+                <TurnArrow
+                  key={index}
+                  arrow={laneArrowFor(lane, manoeuvre)}
+                  label={t(`navigation.lane.${lane.use ? "use" : "avoid"}`, { lane: index + 1 })}
+                  size={36}
+                  tone={ink}
+                />
+              ))}
+            </View>
+          )}
+          {following && (
+            <View style={[styles.group, styles.then]} testID="turn-then">
+              <Text kind="heading" tone={ink}>
+                {thenText(language)}
+              </Text>
+              <TurnArrow
+                arrow={arrowFor(following)}
+                label={manoeuvreText(following, language)}
+                size={32}
+                tone={ink}
+              />
+            </View>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: CORNER, overflow: "hidden" },
+  turn: {
+    minHeight: CARD_HEIGHT,
+    padding: GAP,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: GAP,
+  },
+  words: { flex: 1 },
+  distance: { fontSize: 44, lineHeight: 50, fontVariant: ["tabular-nums"] },
+  outlook: {
+    minHeight: 48,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 6,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: GAP,
+    backgroundColor: "rgba(0, 0, 0, 0.22)",
+  },
+  group: { flexDirection: "row", alignItems: "center" },
+  then: { gap: 10 },
+});

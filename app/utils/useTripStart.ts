@@ -1,0 +1,38 @@
+import type { Point } from "@svr/domain/geo";
+import type { TripRequest } from "@svr/domain/trips";
+import type { Vehicle } from "@svr/domain/vehicles";
+import { useEffect } from "react";
+import { useServerInfo } from "api/server";
+import { useVehicle } from "api/vehicles";
+import { pointOf, type Goal } from "./goal";
+import { usePhonePosition } from "./usePhonePosition";
+
+export interface TripStart {
+  /** Null until the start is known. */
+  request: TripRequest | null;
+  /** Null also for a guest who may not see where the vehicle is. */
+  from: Point | null;
+  vehicle: Vehicle | undefined;
+  /** Set when the trip starts where the phone is. */
+  phone: "denied" | "standIn" | "own" | null;
+}
+
+/** A trip starts at the ridden vehicle. Only without its position is the phone's asked for. */
+export function useTripStart(goal: Goal): TripStart {
+  const { data: vehicle } = useVehicle(goal.vehicleId);
+  const pin = pointOf(vehicle?.state);
+  const needsPhone = !goal.vehicleId || (vehicle?.permissions.viewLocation === true && !pin);
+  // Until the server has said whether it is a demo, it is open whose position counts.
+  const isEnabled = !useServerInfo().isLoading && needsPhone;
+  const { access, fix, isStandIn, ask } = usePhonePosition({ enabled: isEnabled, precise: true });
+
+  const mustAsk = isEnabled && access === "unasked";
+  useEffect(() => {
+    if (mustAsk) void ask();
+  }, [mustAsk, ask]);
+
+  if (!needsPhone) return { request: goal, from: pin, vehicle, phone: null };
+  const from = pointOf(fix);
+  const phone = access === "denied" ? "denied" : isStandIn ? "standIn" : "own";
+  return { request: from && { ...goal, from }, from, vehicle, phone };
+}

@@ -17,8 +17,8 @@ const LEFT_UNLOCKED: Record<Language, (vehicle: string) => Letter> = {
     text: `A pass for ${vehicle} has ended while the vehicle was unlocked, and your guest cannot lock it now.\n\nOpen Smart Vehicle Remote to check on it.\n`,
   }),
   de: (vehicle) => ({
-    subject: `${vehicle} ist noch entriegelt`,
-    text: `Ein Schlüssel für ${vehicle} ist abgelaufen oder wurde beendet, während das Fahrzeug entriegelt war. Dein Gast kann es jetzt nicht verriegeln.\n\nÖffne Smart Vehicle Remote und sieh nach.\n`,
+    subject: `${vehicle} ist noch entsperrt`,
+    text: `Ein Pass für ${vehicle} hat geendet, während das Fahrzeug entsperrt war. Dein Gast kann es jetzt nicht mehr sperren.\n\nÖffne Smart Vehicle Remote und sieh nach.\n`,
   }),
 };
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { alertTypeSchema, type AlertType } from "./accounts";
-import { isoTimeSchema } from "./time";
+import { DAY, isoTimeSchema } from "./time";
 
 export const alertStatusSchema = z.enum(["open", "resolved"]);
 
@@ -32,3 +32,10 @@ export const alertChangesSchema = z.object({
 
 export const severityOf = (type: AlertType): Alert["severity"] =>
   type === "low_battery" ? "info" : "critical";
+
+/** A battery that was low days ago is old news. An open accident or theft never is. */
+export const isWorthNotifying = (
+  { status, muted, severity, createdAt }: Alert,
+  now: number,
+): boolean =>
+  status === "open" && !muted && (severity === "critical" || now - Date.parse(createdAt) < DAY);

@@ -39,13 +39,15 @@ export const ridePointSchema = z
   .meta({ id: "RidePoint" });
 export type RidePoint = z.infer<typeof ridePointSchema>;
 
+export const MAX_RIDE_NAME_LENGTH = 60;
+
 export const rideChangesSchema = z.object({
   name: z
     .string()
     .trim()
     .nullable()
     .transform((name) => name || null)
-    .pipe(nameSchema(60).nullable())
+    .pipe(nameSchema(MAX_RIDE_NAME_LENGTH).nullable())
     .describe("Null or empty takes the name away"),
 });
 export type RideChanges = z.infer<typeof rideChangesSchema>;

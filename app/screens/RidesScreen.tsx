@@ -1,7 +1,41 @@
-import type { ReactNode } from "react";
+import RouteIcon from "@material-symbols/svg-400/rounded/route.svg";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { POLL_MS } from "api/cache";
+import { useRides } from "api/rides";
+import { Notice } from "components/Notice";
+import { PagedList } from "components/PagedList";
+import { RideRow } from "components/rides/RideRow";
 import { Screen } from "components/Screen";
 import type { ScreenProps } from "types";
 
-export function RidesScreen({ route }: ScreenProps<"Rides">): ReactNode {
-  return <Screen title={route.name} />;
+export function RidesScreen({ route, navigation }: ScreenProps<"Rides">): ReactNode {
+  const { t } = useTranslation();
+  const query = useRides(route.params.vehicleId);
+  const { refetch } = query;
+  const isFocused = useIsFocused();
+
+  // A ride starts, grows and ends with no event of its own.
+  useEffect(() => {
+    if (!isFocused) return;
+    const timer = setInterval(() => refetch({ cancelRefetch: false }), POLL_MS);
+    return () => clearInterval(timer);
+  }, [isFocused, refetch]);
+
+  return (
+    <Screen title={t("rides.title")} layout="fill" testID="rides">
+      <PagedList
+        query={query}
+        renderItem={(ride, previous) => (
+          <RideRow
+            ride={ride}
+            previous={previous}
+            onPress={() => navigation.navigate("RideReplay", { rideId: ride.id })}
+          />
+        )}
+        empty={<Notice glyph={RouteIcon} title={t("rides.empty")} testID="no-rides" />}
+      />
+    </Screen>
+  );
 }

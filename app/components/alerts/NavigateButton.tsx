@@ -1,0 +1,28 @@
+import NavigateIcon from "@material-symbols/svg-400/rounded/navigation.svg";
+import type { Alert } from "@svr/domain/alerts";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { PillButton } from "components/PillButton";
+import { navigateToAlert } from "./actions";
+import { pointOf } from "./describe";
+
+interface Props {
+  alert: Alert;
+  onLeave?: () => void;
+}
+
+export function NavigateButton({ alert, onLeave }: Props): ReactNode {
+  const { t } = useTranslation();
+  if (!pointOf(alert)) return null;
+  return (
+    <PillButton
+      glyph={NavigateIcon}
+      label={t("alerts.navigate")}
+      onPress={() => {
+        onLeave?.();
+        navigateToAlert(alert);
+      }}
+      testID="navigate-to-alert"
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import BatteryIcon from "@material-symbols/svg-400/rounded/battery_alert.svg";
+import CollisionIcon from "@material-symbols/svg-400/rounded/car_crash.svg";
+import FallIcon from "@material-symbols/svg-400/rounded/falling.svg";
+import TheftIcon from "@material-symbols/svg-400/rounded/gpp_maybe.svg";
+import type { AlertType } from "@svr/domain/accounts";
+import type { Alert } from "@svr/domain/alerts";
+import type { Point } from "@svr/domain/geo";
+import i18next from "i18next";
+import type { Glyph } from "components/Icon";
+import type { Format } from "utils/format";
+import type { Tone } from "utils/theme";
+
+const GLYPHS: Record<AlertType, Glyph> = {
+  collision: CollisionIcon,
+  fall: FallIcon,
+  low_battery: BatteryIcon,
+  theft_motion: TheftIcon,
+};
+
+export function lookOf({ type, status, severity }: Alert): { glyph: Glyph; tone: Tone } {
+  const openTone = severity === "critical" ? "danger" : "warning";
+  return { glyph: GLYPHS[type], tone: status === "resolved" ? "muted" : openTone };
+}
+
+export const pointOf = ({ lat, lng }: Alert): Point | null =>
+  lat === null || lng === null ? null : { lat, lng };
+
+export function titleOf({ type, batteryPct }: Alert, format: Format): string {
+  const title = i18next.t(`alerts.titles.${type}`);
+  return type === "low_battery" && batteryPct !== null
+    ? `${title}: ${format.percent(batteryPct)}`
+    : title;
+}
+
+/** When and where, in a line. */
+export function circumstancesOf(alert: Alert, format: Format): string {
+  const point = pointOf(alert);
+  const place = alert.street ?? (point && format.coordinates(point));
+  return [format.moment(alert.createdAt), place].filter(Boolean).join(" · ");
+}

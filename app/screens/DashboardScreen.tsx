@@ -1,7 +1,107 @@
+import PassIcon from "@material-symbols/svg-400/rounded/key.svg";
+import SettingsIcon from "@material-symbols/svg-400/rounded/settings.svg";
+import OfflineIcon from "@material-symbols/svg-400/rounded/signal_disconnected.svg";
+import { useIsFocused } from "@react-navigation/native";
+import { distanceM } from "@svr/domain/geo";
+import type { Vehicle } from "@svr/domain/vehicles";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useVehicle } from "api/vehicles";
+import { Banner } from "components/Banner";
+import { Controls } from "components/dashboard/Controls";
+import { Shortcuts } from "components/dashboard/Shortcuts";
+import { Status } from "components/dashboard/Status";
+import { useCommands } from "components/dashboard/useCommands";
+import { Whereabouts } from "components/dashboard/Whereabouts";
+import { IconButton } from "components/IconButton";
+import { NotificationBanner } from "components/NotificationBanner";
+import { QueryView } from "components/QueryView";
 import { Screen } from "components/Screen";
+import { TripBanner } from "components/TripBanner";
 import type { ScreenProps } from "types";
+import { useFormat } from "utils/format";
+import { positionOf } from "utils/position";
+import { usePhonePosition } from "utils/usePhonePosition";
 
-export function DashboardScreen({ route }: ScreenProps<"Dashboard">): ReactNode {
-  return <Screen title={route.name} />;
+interface Props {
+  vehicle: Vehicle;
+  isReachable: boolean;
+  isLive: boolean;
+}
+
+function Dashboard({ vehicle, isReachable, isLive }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { state, permissions, accessEndsAt } = vehicle;
+  const point = positionOf(state);
+  const phone = usePhonePosition({ enabled: useIsFocused() && point !== null });
+  const awayM = point && phone.fix && distanceM(phone.fix, point);
+  const commands = useCommands(vehicle, { awayM, isLive });
+
+  // Whatever comes and goes stands below the buttons, so that they never move under a thumb.
+  return (
+    <>
+      <Status vehicle={vehicle} isReachable={isReachable} />
+      {!state.online && (
+        <Banner
+          glyph={OfflineIcon}
+          title={
+            state.reportedAt
+              ? t("dashboard.offlineSince", { time: format.moment(state.reportedAt) })
+              : t("problems.titles.vehicle_offline")
+          }
+          detail={t("dashboard.offlineWhy")}
+          testID="vehicle-offline"
+        />
+      )}
+      <Controls vehicle={vehicle} commands={commands} />
+      <TripBanner />
+      {accessEndsAt && (
+        <Banner
+          tone="muted"
+          glyph={PassIcon}
+          title={t("dashboard.passEnds", { time: format.moment(accessEndsAt) })}
+          testID="pass-ends"
+        />
+      )}
+      <Shortcuts vehicle={vehicle} />
+      {permissions.viewLocation && <Whereabouts vehicle={vehicle} phone={phone} awayM={awayM} />}
+      <NotificationBanner />
+    </>
+  );
+}
+
+export function DashboardScreen({ route, navigation }: ScreenProps<"Dashboard">): ReactNode {
+  const { t } = useTranslation();
+  const { vehicleId } = route.params;
+  const query = useVehicle(vehicleId, { poll: useIsFocused() });
+  const isReachable = !query.isError;
+
+  return (
+    <Screen
+      title={query.data?.nickname}
+      testID="dashboard"
+      action={
+        query.data?.role === "owner" && (
+          <IconButton
+            glyph={SettingsIcon}
+            label={t("garage.settings")}
+            onPress={() => navigation.navigate("Settings", { vehicleId })}
+            testID="open-vehicle-settings"
+          />
+        )
+      }
+    >
+      <QueryView query={query}>
+        {(vehicle) => (
+          <Dashboard
+            key={vehicle.id}
+            vehicle={vehicle}
+            isReachable={isReachable}
+            isLive={isReachable && query.isFetchedAfterMount}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,7 +1,78 @@
+import VehicleIcon from "@material-symbols/svg-400/rounded/moped.svg";
+import ScanIcon from "@material-symbols/svg-400/rounded/qr_code_scanner.svg";
+import SettingsIcon from "@material-symbols/svg-400/rounded/settings.svg";
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useGarage } from "api/vehicles";
+import { IconButton } from "components/IconButton";
+import { Notice } from "components/Notice";
+import { NotificationBanner } from "components/NotificationBanner";
+import { PillButton } from "components/PillButton";
+import { QueryView } from "components/QueryView";
 import { Screen } from "components/Screen";
+import { TripBanner } from "components/TripBanner";
+import { VehicleCard } from "components/VehicleCard";
 import type { ScreenProps } from "types";
 
-export function GarageScreen({ route }: ScreenProps<"Garage">): ReactNode {
-  return <Screen title={route.name} />;
+export function GarageScreen({ navigation }: ScreenProps<"Garage">): ReactNode {
+  const { t } = useTranslation();
+  const garage = useGarage({ poll: useIsFocused() });
+
+  return (
+    <Screen
+      title={t("garage.title")}
+      testID="garage"
+      action={
+        <IconButton
+          glyph={SettingsIcon}
+          label={t("garage.settings")}
+          onPress={() => navigation.navigate("Settings")}
+          testID="open-settings"
+        />
+      }
+      footer={
+        <>
+          <PillButton
+            label={t("garage.add.title")}
+            look={garage.data?.length === 0 ? "solid" : "outlined"}
+            onPress={() => navigation.navigate("AddVehicle")}
+            testID="add-vehicle"
+          />
+          <PillButton
+            look="link"
+            glyph={ScanIcon}
+            label={t("garage.scanPass")}
+            onPress={() => navigation.navigate("ScanPass")}
+            testID="scan-pass"
+          />
+        </>
+      }
+    >
+      <QueryView query={garage}>
+        {(vehicles) =>
+          vehicles.length === 0 ? (
+            <Notice
+              glyph={VehicleIcon}
+              title={t("garage.empty.title")}
+              detail={t("garage.empty.detail")}
+              testID="garage-empty"
+            />
+          ) : (
+            <>
+              {vehicles.map((vehicle) => (
+                <VehicleCard
+                  key={vehicle.id}
+                  vehicle={vehicle}
+                  onPress={() => navigation.navigate("Dashboard", { vehicleId: vehicle.id })}
+                />
+              ))}
+              <TripBanner />
+              <NotificationBanner />
+            </>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
 }

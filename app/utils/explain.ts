@@ -8,7 +8,7 @@ export interface Explanation {
 }
 
 const isIn = <Table extends object>(table: Table, key: unknown): key is keyof Table =>
-  typeof key === "string" && key in table;
+  typeof key === "string" && Object.hasOwn(table, key);
 
 /** An error in the user's language: what went wrong and, where we know, what to do about it. */
 export function explain(error: unknown): Explanation {
@@ -21,3 +21,7 @@ export function explain(error: unknown): Explanation {
     ? { title, detail: i18next.t(`problems.advice.${code}`) }
     : { title };
 }
+
+/** Why a unit refused: translated if it is one of the guards' codes, else in its own words. */
+export const reasonInWords = (reason: string | null | undefined): string | undefined =>
+  isIn(problems.titles, reason) ? i18next.t(`problems.titles.${reason}`) : (reason ?? undefined);

@@ -1,0 +1,112 @@
+import ChevronIcon from "@material-symbols/svg-400/rounded/chevron_right.svg";
+import NoFixIcon from "@material-symbols/svg-400/rounded/location_off.svg";
+import { useNavigation } from "@react-navigation/native";
+import { GOOD_ACCURACY_M, type Vehicle } from "@svr/domain/vehicles";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View } from "react-native";
+import { Icon } from "components/Icon";
+import { MapPane } from "components/map/MapPane";
+import { PillButton } from "components/PillButton";
+import { Row } from "components/Row";
+import { Text } from "components/Text";
+import { useFormat } from "utils/format";
+import { positionOf } from "utils/position";
+import { CORNER, GAP, GUTTER, PRESSED_OPACITY, usePalette } from "utils/theme";
+import type { PhonePosition } from "utils/usePhonePosition";
+
+interface Props {
+  vehicle: Vehicle;
+  phone: PhonePosition;
+  awayM: number | null;
+}
+
+/** Close enough that the circle of a good fix shows around the pin. */
+const NEAREST_SPAN_M = 28;
+
+/** The mini map, and how far away the vehicle is. */
+export function Whereabouts({ vehicle, phone, awayM }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { card } = usePalette();
+  const point = positionOf(vehicle.state);
+  const { accuracyM } = vehicle.state;
+  if (!point) {
+    return (
+      <Row
+        glyph={NoFixIcon}
+        tone="muted"
+        title={t("dashboard.where.none")}
+        detail={t("dashboard.where.noneWhy")}
+      />
+    );
+  }
+
+  const isRough = accuracyM !== null && accuracyM > GOOD_ACCURACY_M;
+  const notes = [
+    isRough && t("map.lowAccuracy"),
+    accuracyM !== null && `± ${format.distance(accuracyM)}`,
+    phone.isStandIn && t("dashboard.where.fromStandIn"),
+    phone.access === "denied" && t("dashboard.where.denied"),
+  ];
+  return (
+    <View style={[styles.card, { backgroundColor: card }]}>
+      <Pressable
+        role="button"
+        accessibilityHint={t("dashboard.where.liveMap")}
+        onPress={() => navigation.navigate("LiveMap", { vehicleId: vehicle.id })}
+        style={({ pressed }) => pressed && { opacity: PRESSED_OPACITY }}
+        testID="open-live-map"
+      >
+        <MapPane
+          label={t("dashboard.where.liveMap")}
+          camera={{ follow: point, spanM: Math.max(NEAREST_SPAN_M, 2.8 * (accuracyM ?? 0)) }}
+          pin={{ point, accuracyM }}
+          style={styles.map}
+          testID="mini-map"
+        />
+        <View style={styles.caption}>
+          <View style={styles.words}>
+            <Text kind="strong" testID="distance">
+              {awayM === null
+                ? t("dashboard.where.liveMap")
+                : t("dashboard.where.away", { distance: format.distance(awayM) })}
+            </Text>
+            <Text kind="caption" tone={isRough ? "warning" : "muted"} testID="accuracy">
+              {notes.filter(Boolean).join(" · ")}
+            </Text>
+          </View>
+          <Icon glyph={ChevronIcon} tone="muted" />
+        </View>
+      </Pressable>
+      {phone.access === "unasked" && (
+        <PillButton
+          look="link"
+          label={t("dashboard.where.ask")}
+          onPress={phone.ask}
+          style={styles.ask}
+          testID="ask-location"
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: CORNER, overflow: "hidden" },
+  map: { height: 148, borderRadius: 0 },
+  caption: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: GUTTER,
+    paddingVertical: GAP,
+  },
+  words: { flex: 1, gap: 2 },
+  ask: {
+    justifyContent: "flex-start",
+    paddingHorizontal: GUTTER,
+    marginTop: -GAP,
+    marginBottom: 4,
+  },
+});

@@ -1,0 +1,2 @@
+/** Stands in for every icon file. */
+export default "Glyph";

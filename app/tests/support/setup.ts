@@ -1,0 +1,15 @@
+import { configure } from "@testing-library/react-native";
+import "./mocks";
+import { phoneFetch } from "./phone";
+
+for (const [name, value] of Object.entries({ ...globalThis.nodeGlobals, fetch: phoneFetch })) {
+  Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
+}
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// A real server answers when it likes, so updates outside act() are the rule here.
+const logError = console.error;
+console.error = (message, ...rest) => {
+  if (!String(message).includes("not wrapped in act")) logError(message, ...rest);
+};

@@ -1,4 +1,5 @@
-import { readdirSync } from "node:fs";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import path from "node:path";
 import { LANDMARKS } from "@svr/server/maps/demo-town/landmarks";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { apiClient, succeeded } from "../testing/client";
@@ -128,6 +129,19 @@ describe("demo", () => {
     expect((await second.owner.get(`/rides/${rides[0].id}`)).status).toBe(404);
     expect((await second.stop()).stderr).toBe("");
     expect(readdirSync(dataDir)).toEqual(["demo"]);
+  });
+
+  test("comes back whole after its account was deleted and a unit's secret changed", async () => {
+    const first = await startDemo();
+    succeeded(await first.owner.delete("/me", { password: first.password }));
+    await first.stop();
+    const file = path.join(dataDir, "demo/town/demo.json");
+    writeFileSync(file, readFileSync(file, "utf8").replace('"secret": "', '"secret": "stale'));
+
+    const second = await startDemo();
+    const vehicles = await second.garage();
+    expect(vehicles.map(({ deviceId }) => deviceId)).toEqual(["DEMO-1", "DEMO-2"]);
+    await obeyed(second.owner, vehicles[0], "unlock");
   });
 
   test("with --lan, the vehicle's page needs the printed token", async () => {

@@ -3,14 +3,8 @@ import { fileURLToPath } from "node:url";
 
 export const ROOT = fileURLToPath(new URL("..", import.meta.url));
 
-const env = {
-  ...process.env,
-  // Expo would otherwise ask its servers about versions, and report usage to them.
-  EXPO_OFFLINE: "1",
-  EXPO_NO_TELEMETRY: "1",
-  // `npm install --global` of a git URL hands its flag down to every npm that it starts.
-  npm_config_global: "false",
-};
+// Expo would otherwise ask its servers about versions, and report usage to them.
+const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 
 /**
  * Runs a command line in the checkout's root and tells whether it succeeded. Its output goes to

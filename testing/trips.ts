@@ -1,24 +1,106 @@
-import { distanceM, movedBy, offsetFrom } from "@svr/domain/geo";
+import { movedBy } from "@svr/domain/geo";
 import { SECOND } from "@svr/domain/time";
+import { ORIGIN } from "@svr/server/maps/demo-town/landmarks";
 import { succeeded } from "./client";
-import { LANDMARKS } from "./demo-map";
+import { LANDMARKS, useDemoMap } from "./demo-map";
+import { along, RUNNING } from "./trips-line";
 import { until } from "./until";
+import { testWorld } from "./vitest";
 
-export const RUNNING = { powerState: "on", engineState: "running", locked: false };
+/** At 36 km/h, reports come this far apart. */
+const STEP_M = 50;
 
-/** Points along `line`, `stepM` apart, from its start to its end. */
-export function along(line, stepM) {
-  const points = [line[0]];
-  let dueM = stepM;
-  for (const [index, to] of line.slice(1).entries()) {
-    const from = line[index];
-    const [lengthM, { east, north }] = [distanceM(from, to), offsetFrom(from, to)];
-    for (; dueM <= lengthM; dueM += stepM) {
-      points.push(
-        movedBy(from, { east: (east * dueM) / lengthM, north: (north * dueM) / lengthM }),
-      );
-    }
-    dueM -= lengthM;
+/** A point of the demo town, in metres from the Market roundabout. */
+export const at = (east, north) => movedBy(ORIGIN, { east, north });
+
+/** Where a rider reports from on the way through `corners`, after the first of them. */
+export const through = (...corners) => along(corners, STEP_M).slice(1);
+
+/** A server with the demo town, and an owner whose scooter stands at `from` with its engine on. */
+export async function scooterInTown({ from = LANDMARKS.home, state, world, ...unit } = {}) {
+  world ??= await testWorld({ prepare: useDemoMap });
+  const scooter = await world.pairedVehicle({ state: { ...RUNNING, ...from, ...state }, ...unit });
+  return { ...scooter, world };
+}
+
+/** Starts a mirrored trip on the scooter, as `by`. Other options go into the request. */
+export async function startTrip(scooter, { by = scooter.owner, ...request } = {}) {
+  const { world, unit, vehicle } = scooter;
+  const body = { to: LANDMARKS.station, vehicleId: vehicle.id, mirror: true, ...request };
+  const started = succeeded(await by.post("/trips", body));
+  const path = `/trips/${started.id}`;
+
+  /** The server's answer to a faulty message comes after all that either side sent before it. */
+  async function flushLink() {
+    if (!unit.link.isUp) return;
+    const last = unit.errors.at(-1);
+    unit.link.send("display-acks", {});
+    await until(() => unit.errors.at(-1) !== last);
   }
-  return [...points, line.at(-1)];
+
+  const trip = {
+    ...scooter,
+    started,
+    path,
+    /** The trip, once its frames have reached the display and been acknowledged. */
+    async read() {
+      await by.read(path);
+      await flushLink();
+      await flushLink();
+      return by.read(path);
+    },
+    change: async (changes) => succeeded(await by.patch(path, changes)),
+    /** What the display shows: its state, or while guiding the manoeuvre. */
+    shown() {
+      const view = unit.display.view();
+      return view.state === "guiding" ? view.manoeuvre.kind : view.state;
+    },
+    lastFrame: () => unit.display.frames.at(-1),
+    /** The states of the frames so far, without repeats. */
+    states: () => withoutRepeats(unit.display.frames.map(({ state }) => state)),
+    /** Rides to each point in the five seconds before a report, and gives the trip after each. */
+    async ride(points, sensed = {}) {
+      const after = [];
+      for (const point of points) {
+        unit.sense({ ...point, speedKmh: 36, ...sensed });
+        await world.clock.advance(5 * SECOND);
+        after.push(await trip.read());
+      }
+      return after;
+    },
+    /** Rides off the route along `points` until there is a new one, and gives the trip then. */
+    async stray(points) {
+      for (const point of points) {
+        await trip.ride([point]);
+        if (trip.states().includes("rerouting")) break;
+      }
+      await until(async () => (await by.read(path)).routeRevision > 1);
+      return trip.read();
+    },
+    stand: (seconds, point = {}) => trip.ride(Array(seconds / 5).fill(point), { speedKmh: 0 }),
+    /** Where the rider reports from on the route that the trip started with. */
+    get route() {
+      return through(...started.route.line);
+    },
+  };
+  await trip.read();
+  return trip;
+}
+
+/** An owner's mirrored trip through the demo town. */
+export async function mirroredTrip({ to = LANDMARKS.station, ...scooter } = {}) {
+  return startTrip(await scooterInTown(scooter), { to });
+}
+
+export const withoutRepeats = (items) => items.filter((item, index) => item !== items[index - 1]);
+
+/** Makes every route fail as it does when the router is gone. Gives the requests, and a way back. */
+export function breakRouting({ services: { maps } }) {
+  const { route } = maps;
+  const requests = [];
+  maps.route = async (request) => {
+    requests.push(request);
+    return { ok: false, code: "routing_unavailable" };
+  };
+  return { requests, mend: () => void (maps.route = route) };
 }

@@ -24,6 +24,7 @@ export class Journey {
   readonly mode: TravelMode;
   /** Whether the vehicle has been seen to move. */
   hasRolled = false;
+  #followsVehicle = false;
   #lastMove: Way["lastMove"];
 
   constructor({ to, mode, guide, lastMove }: Way, route: Route | null) {
@@ -45,9 +46,18 @@ export class Journey {
     for (const { at, fix, speedKmh } of movements) {
       const accuracyM = fix?.accuracyM ?? null;
       this.guide.takeFix({ source: "vehicle", at, point: fix, accuracyM, speedKmh });
+      this.#followsVehicle = true;
       if (speedKmh) this.hasRolled = true;
     }
     this.#noteMove();
+  }
+
+  /** A guide that knows a vehicle takes only a phone that is with it, so it starts afresh. */
+  forgetVehicle(): void {
+    if (!this.#followsVehicle) return;
+    this.#followsVehicle = false;
+    const { guide, to, mode } = this;
+    this.guide = new Guide({ route: guide.route, to, mode }, guide.progress);
   }
 
   /** False when none of them told anything new. */

@@ -169,6 +169,7 @@ export class LiveTrip implements Saveable {
   async #takePhoneFixes(fixes: PhoneFixes): Promise<void> {
     // Whether a phone counts as aboard would tell a guest where the vehicle is.
     if (this.#audience.terms.isHidden) return;
+    if (!this.#audience.rights.isFollowed) this.#journey.forgetVehicle();
     if (this.#journey.takePhoneFixes(fixes, this.#now)) await this.#tell({ always: true });
   }
 

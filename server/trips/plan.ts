@@ -1,6 +1,6 @@
 import { distanceM, type Point } from "@svr/domain/geo";
 import { setOff } from "@svr/domain/guidance/guide";
-import { readRoute, type OsrmReply, type Route } from "@svr/domain/guidance/route";
+import { readRoute, type Route } from "@svr/domain/guidance/route";
 import { livePin } from "@svr/domain/telemetry/snapshot";
 import { WALK_WITHIN_M } from "@svr/domain/trips";
 import type { RoutePreview, TravelMode, TripRequest, TripRoute } from "@svr/domain/trips";
@@ -33,7 +33,7 @@ export const routeView = (route: Route | null): TripRoute | null =>
 export async function findRoute(maps: Maps, leg: Leg): Promise<Route | RouteFailure> {
   const mode = leg.mode === "walk" ? "foot" : "scooter";
   const result = await maps.route({ ...leg, mode, headingDeg: leg.headingDeg ?? undefined });
-  return result.ok ? readRoute(result.reply as OsrmReply) : result;
+  return result.ok ? readRoute(result.reply) : result;
 }
 
 /**

@@ -48,14 +48,15 @@ export function rightsOf(seat: Seat | null, now: number): SeatRights {
 
   const isRider = currentRider(snapshot, vehicle.ownerId) === userId;
   const seesLocation = allows(access, "viewLocation");
+  // Even an arrival tells where the vehicle is, so it takes the rider or the right to know.
+  const mayFollow = isRider || (seesLocation && snapshot.engineState !== "running");
   let refusal: MirrorReason | null = null;
   if (!isOnline(snapshot.reportedAt, now)) refusal = "offline";
   else if (snapshot.powerState !== "on") refusal = "powered_off";
   else if (!isRider) refusal = "not_rider";
   return {
     refusal,
-    // Even an arrival tells where the vehicle is, so it takes the rider or the right to know.
-    isFollowed: isRider || (seesLocation && snapshot.engineState !== "running"),
+    isFollowed: mayFollow && refusal !== "offline",
     seesLocation,
     endsAt: access.role === "guest" ? access.endsAt : Infinity,
   };

@@ -6,6 +6,7 @@ import german from "./i18n/de/system.json";
 import english from "./i18n/en/system.json";
 
 const APP_ID = process.env.APP_ID ?? "app.smartvehicleremote";
+const NAVY = "#28293E";
 const mapsKeys = {
   android: process.env.GOOGLE_MAPS_ANDROID_KEY,
   ios: process.env.GOOGLE_MAPS_IOS_KEY,
@@ -16,6 +17,7 @@ const config: ExpoConfig = {
   slug: "smart-vehicle-remote",
   version: "0.1.0",
   scheme: APP_SCHEME,
+  icon: "./assets/icon.png",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   locales: { en: { ios: english }, de: { ios: german } },
@@ -30,6 +32,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: { foregroundImage: "./assets/emblem.png", backgroundColor: NAVY },
     allowBackup: false,
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
@@ -37,7 +40,7 @@ const config: ExpoConfig = {
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
   },
-  web: { output: "single" },
+  web: { output: "single", favicon: "./assets/icon.png" },
   extra: { hasMapsKey: { android: Boolean(mapsKeys.android), ios: Boolean(mapsKeys.ios) } },
   plugins: [
     // Android cannot allow plain HTTP by address range, so api/address.ts holds that line.
@@ -61,7 +64,11 @@ const config: ExpoConfig = {
     ],
     ["expo-localization", { supportedLocales: ["en", "de"] }],
     ["expo-secure-store", { faceIDPermission: false }],
-    "expo-notifications",
+    ["expo-notifications", { icon: "./assets/silhouette.png", color: "#0BA631" }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/emblem.png", imageWidth: 280, backgroundColor: NAVY },
+    ],
     "@react-native-community/datetimepicker",
     [
       "react-native-maps",

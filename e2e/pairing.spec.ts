@@ -1,3 +1,4 @@
+import QRCode from "qrcode";
 import { expect, expectAccessible, screenshot, test } from "./support/fixtures";
 
 async function pair(page, { deviceId, pairingCode }) {
@@ -74,4 +75,30 @@ test("pairing names its three errors, and keeps what was typed", async ({ world,
   await page.getByRole("button", { name: "Close" }).click();
   await page.getByRole("button", { name: "Discard" }).click();
   await expect(page.getByTestId("garage-empty")).toBeVisible();
+});
+
+test("the browser reads a unit's QR code with a decoder from our own server", async ({
+  world,
+  open,
+}) => {
+  const { data, size } = QRCode.create("UNIT-4711").modules;
+  const filmCode = ({ modules, size }) => {
+    const canvas = Object.assign(document.createElement("canvas"), { width: 480, height: 480 });
+    const pen = canvas.getContext("2d");
+    setInterval(() => {
+      pen.fillStyle = "white";
+      pen.fillRect(0, 0, 480, 480);
+      pen.fillStyle = "black";
+      modules.forEach((isDark, at) => {
+        if (isDark) pen.fillRect(100 + 12 * (at % size), 100 + 12 * Math.floor(at / size), 12, 12);
+      });
+    }, 50);
+    navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+  };
+  const page = await open(await world.signUp(), "/add-vehicle", {
+    permissions: ["camera"],
+    before: (page) => page.addInitScript(filmCode, { modules: [...data], size }),
+  });
+  await page.getByTestId("scan-device").click();
+  await expect(page.getByLabel("Device ID")).toHaveValue("UNIT-4711");
 });

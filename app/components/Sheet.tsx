@@ -19,6 +19,9 @@ interface Props {
   testID?: string;
 }
 
+// The library's spring overshoots, and would move a button from under the thumb.
+const SLIDE = { duration: 220 };
+
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   const { t } = useTranslation();
   return (
@@ -83,6 +86,7 @@ export function Sheet({ title, onClose, children, testID }: Props): ReactNode {
     <BottomSheetModal
       ref={modal}
       onDismiss={() => isMounted.current && onClose()}
+      animationConfigs={SLIDE}
       stackBehavior="push"
       topInset={insets.top + GUTTER}
       keyboardBlurBehavior="restore"

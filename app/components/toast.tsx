@@ -32,7 +32,7 @@ const drawing = (kind: Kind) =>
   function Message({ text1 = "", text2 }: { text1?: string; text2?: string }): ReactNode {
     const glyph = kind === "success" ? DoneIcon : undefined;
     return (
-      <View style={[COLUMN, { paddingHorizontal: GUTTER }]}>
+      <View style={[COLUMN, { paddingHorizontal: GUTTER, pointerEvents: "none" }]}>
         <Banner title={text1} detail={text2} tone={TONES[kind]} glyph={glyph} testID="toast" />
       </View>
     );

@@ -38,7 +38,7 @@ function Dashboard({ vehicle, isReachable, isLive }: Props): ReactNode {
   const awayM = point && phone.fix && distanceM(phone.fix, point);
   const commands = useCommands(vehicle, { awayM, isLive });
 
-  // Whatever comes and goes stands below the buttons, so that they never move under a thumb.
+  // Results and reminders stand below the buttons, so that those never move under a thumb.
   return (
     <>
       <Status vehicle={vehicle} isReachable={isReachable} />

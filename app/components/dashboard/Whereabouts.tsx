@@ -22,7 +22,7 @@ interface Props {
 }
 
 /** Close enough that the circle of a good fix shows around the pin. */
-const NEAREST_SPAN_M = 28;
+const NEAREST_SPAN_M = 10;
 
 /** The mini map, and how far away the vehicle is. */
 export function Whereabouts({ vehicle, phone, awayM }: Props): ReactNode {
@@ -61,7 +61,7 @@ export function Whereabouts({ vehicle, phone, awayM }: Props): ReactNode {
       >
         <MapPane
           label={t("dashboard.where.liveMap")}
-          camera={{ follow: point, spanM: Math.max(NEAREST_SPAN_M, 2.8 * (accuracyM ?? 0)) }}
+          camera={{ follow: point, spanM: Math.max(NEAREST_SPAN_M, 3.4 * (accuracyM ?? 0)) }}
           pin={{ point, accuracyM }}
           style={styles.map}
           testID="mini-map"

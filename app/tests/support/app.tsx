@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { timeoutManager } from "@tanstack/react-query";
 import { cleanup, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
+import { Toast } from "toastify-react-native";
 import { queryClient } from "api/cache";
 import { endSession } from "api/session";
 import { navigationRef, waitingLink } from "routes/links";
@@ -77,6 +78,7 @@ export const expectText = (testID, text) =>
   waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text, { exact: false }));
 
 afterEach(async () => {
+  Toast.hide();
   cleanup();
   await endSession();
   queryClient.clear();

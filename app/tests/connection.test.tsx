@@ -1,0 +1,128 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { COMMAND_TIMEOUT_MS } from "@svr/domain/commands";
+import { HOUR, toIso } from "@svr/domain/time";
+import { screen, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { expectText, fill, openApp, reopenApp, startWorld, tap } from "./support/app";
+import { phone } from "./support/phone";
+
+const savedCache = async () => (await AsyncStorage.getItem("cache")) ?? "";
+const streams = () => phone.requests.filter((request) => request.endsWith("/events")).length;
+
+test("reopened without a network, it shows the cached state and queues nothing", async () => {
+  const world = await startWorld();
+  const { owner, unit, at } = await world.pairedVehicle({ state: { batteryPct: 64 } });
+  await openApp(world, owner, at);
+  await waitFor(async () => expect(await savedCache()).toContain('"batteryPct":64'));
+  phone.isOffline = true;
+  await reopenApp(at);
+
+  await expectText("last-updated", "Last updated");
+  await expectText("battery", "64%");
+  await tap("unlock");
+  await expectText("command-trouble", "will not be sent later");
+  phone.isOffline = false;
+  await waitFor(() => expect(screen.queryByTestId("last-updated")).toBeNull());
+  expect(await unit.received).toEqual([]);
+});
+
+test("a 401 returns to Sign in, and wipes the token and the cache", async () => {
+  const world = await startWorld();
+  const { owner, at } = await world.pairedVehicle();
+  await openApp(world, owner, at);
+  await waitFor(async () => expect(await savedCache()).toContain("Scooter"));
+  await owner.post("/auth/sign-out");
+
+  await screen.findByTestId("sign-in");
+  await waitFor(async () => expect(await savedCache()).not.toContain("Scooter"));
+  expect(phone.vault.size).toBe(0);
+});
+
+test("the spinner ends even if the server is never heard from again", async () => {
+  const world = await startWorld();
+  const { owner, unit, at } = await world.pairedVehicle();
+  await unit.answer("ignore");
+  phone.isStreamCut = true;
+  await openApp(world, owner, at);
+  const timers = jest.spyOn(globalThis, "setTimeout");
+  await tap("unlock");
+  const deadline = () => timers.mock.calls.find(([, ms]) => ms > COMMAND_TIMEOUT_MS && ms < 25_000);
+  await waitFor(() => expect(deadline()).toBeDefined());
+  phone.isOffline = true;
+  deadline()[0]();
+  timers.mockRestore();
+
+  await expectText("command-trouble", /connection lost.*may still have acted/);
+  expect(screen.getByTestId("unlock")).toBeEnabled();
+});
+
+test("after an hour's sleep the stream reopens, and the first tap is not taken for a late one", async () => {
+  const world = await startWorld();
+  const { owner, at, report } = await world.pairedVehicle();
+  await openApp(world, owner, at);
+  await screen.findByTestId("battery");
+
+  // The wall clock runs on in a sleeping phone, and the monotonic one does not.
+  await world.clock.jump(HOUR);
+  await report({});
+  const wallClock = Date.now;
+  const sleep = jest.spyOn(Date, "now").mockImplementation(() => wallClock() + HOUR);
+  await waitFor(() => expect(screen.getByTestId("last-report")).toHaveTextContent(/:00/));
+  await tap("unlock");
+  await expectText("toast", "Scooter is unlocked");
+  sleep.mockRestore();
+
+  const before = streams();
+  for (const [, listener] of AppState.addEventListener.mock.calls) listener("active");
+  expect(streams()).toBe(before + 1);
+});
+
+test("a guest sees only what the pass allows, and nothing once it is revoked", async () => {
+  const world = await startWorld();
+  const [{ owner, at }, guest] = [await world.pairedVehicle(), await world.signUp()];
+  const now = await world.clock.now();
+  const { body: pass } = await owner.post(`${at}/passes`, {
+    inviteeEmail: guest.user.email,
+    startsAt: toIso(now),
+    endsAt: toIso(now + HOUR),
+    permissions: { unlock: true, ignition: false, viewLocation: false, viewRides: false },
+  });
+  await guest.post(`/invites/${pass.inviteCode}/accept`);
+  await openApp(world, guest, at);
+  await screen.findByTestId("unlock");
+  for (const hidden of ["ignition_on", "anti-theft", "open-keys", "open-rides", "mini-map"]) {
+    expect(screen.queryByTestId(hidden)).toBeNull();
+  }
+  await waitFor(async () => expect(await savedCache()).toContain("Scooter"));
+
+  await owner.post(`/passes/${pass.id}/revoke`);
+  await expectText("access-revoked", /Access revoked.*ended your pass/);
+  await waitFor(async () => expect(await savedCache()).not.toContain("Scooter"));
+});
+
+test("a link for another server asks first, and that server never gets the old token", async () => {
+  const [home, other] = [await startWorld(), await startWorld()];
+  const [user, { owner, at }] = [await home.signUp(), await other.pairedVehicle()];
+  const calls = jest.spyOn(globalThis.nodeGlobals, "fetch");
+  const toOther = () => calls.mock.calls.filter(([url]) => url.startsWith(`${other.url}/`));
+  await openApp(home, user, `${at}?server=${encodeURIComponent(other.url)}`);
+  await expectText("question", other.url.replace("http://", ""));
+  expect(toOther()).toEqual([]);
+
+  await tap("confirm");
+  await expectText("change-server", other.url.replace("http://", ""));
+  await fill({ email: owner.user.email, password: owner.password });
+  await tap("sign-in");
+  await expectText("lock-state", "Locked");
+  expect(JSON.stringify(toOther())).toContain(owner.token);
+  expect(JSON.stringify(toOther())).not.toContain(user.token);
+  calls.mockRestore();
+});
+
+test("plain HTTP to a public address is refused before anything is sent", async () => {
+  await openApp(null, null);
+  await fill({ address: "http://scooter.example.com" });
+  await tap("connect");
+  expect(await screen.findByText(/Use https:\/\//)).toBeOnTheScreen();
+  expect(phone.requests).toEqual([]);
+});

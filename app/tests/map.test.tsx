@@ -1,0 +1,63 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { movedBy } from "@svr/domain/geo";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import fc from "fast-check";
+import { queryClient } from "api/cache";
+import { MapPane } from "components/map/MapPane";
+import { pixelOf, viewportOf } from "components/map/viewport";
+import "i18n/setup";
+
+jest.mock("expo-constants", () => ({
+  expoConfig: { extra: { hasMapsKey: { ios: true, android: true } } },
+}));
+
+const point = { lat: 47.141, lng: 9.521 };
+
+function show() {
+  render(
+    <QueryClientProvider client={queryClient}>
+      <MapPane label="Map" camera={{ follow: point, spanM: 100 }} pin={{ point, accuracyM: 10 }} />
+    </QueryClientProvider>,
+  );
+  fireEvent(screen.getByTestId("map"), "layout", {
+    nativeEvent: { layout: { width: 400, height: 300 } },
+  });
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test("with a key it is Google's map, and stays so once its tiles have loaded", () => {
+  show();
+  fireEvent(screen.getByTestId("map-tiles"), "mapLoaded");
+  act(() => jest.advanceTimersByTime(60_000));
+  expect(screen.getByTestId("map-tiles")).toHaveProp("provider", "google");
+});
+
+test("when tiles never load it becomes the plain panel, with the circle to scale", () => {
+  show();
+  act(() => jest.advanceTimersByTime(8000));
+  expect(screen.queryByTestId("map-tiles")).toBeNull();
+  expect(screen.getByTestId("map-coordinates")).toHaveTextContent("47.14100, 9.52100");
+  expect(screen.getByTestId("accuracy-circle").props.r).toBeCloseTo(30);
+});
+
+test("a fitted camera shows every point, also across the date line", () => {
+  const metres = fc.integer({ min: -30_000, max: 30_000 });
+  const origins = fc.record({
+    lat: fc.integer({ min: -70, max: 70 }),
+    lng: fc.constantFrom(-180, 0, 9, 179.99),
+  });
+  const offsets = fc.array(fc.record({ east: metres, north: metres }), { minLength: 1 });
+  const size = { width: 360, height: 200 };
+  fc.assert(
+    fc.property(origins, offsets, (origin, steps) => {
+      const fit = steps.map((step) => movedBy(origin, step));
+      const viewport = viewportOf({ fit }, size);
+      for (const { x, y } of fit.map((each) => pixelOf(each, viewport, size))) {
+        expect(Math.min(x, y, size.width - x, size.height - y)).toBeGreaterThan(20);
+      }
+    }),
+    { seed: 1 },
+  );
+});

@@ -69,10 +69,10 @@ test("pairing names its three errors, and keeps what was typed", async ({ world,
   await expectAccessible(page);
   await screenshot(page, "add-vehicle");
 
-  await page.getByRole("button", { name: "Close" }).click();
+  await page.getByTestId("leave").click();
   await page.getByTestId("cancel").click();
   await expect(page.getByLabel("Nickname")).toHaveValue("Blue scooter");
-  await page.getByRole("button", { name: "Close" }).click();
+  await page.getByTestId("leave").click();
   await page.getByRole("button", { name: "Discard" }).click();
   await expect(page.getByTestId("garage-empty")).toBeVisible();
 });

@@ -26,17 +26,17 @@ import { usePhonePosition } from "utils/usePhonePosition";
 interface Props {
   vehicle: Vehicle;
   isReachable: boolean;
-  isLive: boolean;
+  updatedAt: number;
 }
 
-function Dashboard({ vehicle, isReachable, isLive }: Props): ReactNode {
+function Dashboard({ vehicle, isReachable, updatedAt }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { state, permissions, accessEndsAt } = vehicle;
   const point = positionOf(state);
   const phone = usePhonePosition({ enabled: useIsFocused() && point !== null });
   const awayM = point && phone.fix && distanceM(phone.fix, point);
-  const commands = useCommands(vehicle, { awayM, isLive });
+  const commands = useCommands(vehicle, { awayM, updatedAt });
 
   // Results and reminders stand below the buttons, so that those never move under a thumb.
   return (
@@ -75,7 +75,6 @@ export function DashboardScreen({ route, navigation }: ScreenProps<"Dashboard">)
   const { t } = useTranslation();
   const { vehicleId } = route.params;
   const query = useVehicle(vehicleId, { poll: useIsFocused() });
-  const isReachable = !query.isError;
 
   return (
     <Screen
@@ -97,8 +96,8 @@ export function DashboardScreen({ route, navigation }: ScreenProps<"Dashboard">)
           <Dashboard
             key={vehicle.id}
             vehicle={vehicle}
-            isReachable={isReachable}
-            isLive={isReachable && query.isFetchedAfterMount}
+            isReachable={!query.isError}
+            updatedAt={query.dataUpdatedAt}
           />
         )}
       </QueryView>

@@ -3,6 +3,7 @@ import { cautionsFor, guardedStateOf, refusalOf, type CommandType } from "@svr/d
 import type { Vehicle } from "@svr/domain/vehicles";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { POLL_MS } from "api/cache";
 import { runCommand } from "api/commands";
 import { ApiError, hasCode } from "api/errors";
 import { serverNow } from "api/serverTime";
@@ -22,12 +23,12 @@ export interface Commands {
 interface Situation {
   /** How far the phone is from the vehicle, if known. */
   awayM: number | null;
-  /** Whether the state is the server's latest, rather than one from the cache. */
-  isLive: boolean;
+  /** When the state was last read, on the phone's clock. */
+  updatedAt: number;
 }
 
 /** From a tap to its result: the guards, the questions, the command and the message. */
-export function useCommands(vehicle: Vehicle, { awayM, isLive }: Situation): Commands {
+export function useCommands(vehicle: Vehicle, { awayM, updatedAt }: Situation): Commands {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -85,6 +86,7 @@ export function useCommands(vehicle: Vehicle, { awayM, isLive }: Situation): Com
 
   async function carryOut(type: CommandType): Promise<void> {
     // A cached state is too old to refuse on. The server knows better, and guards all the same.
+    const isLive = Date.now() - updatedAt < 2 * POLL_MS;
     const refusal = isLive && refusalOf(type, guardedStateOf(vehicle.state), serverNow());
     if (refusal) return fail(explain(new ApiError(refusal)));
     haptics.tap();

@@ -1,6 +1,7 @@
 // Lets this file import TypeScript, which Expo alone cannot.
 import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
+import { withEntitlementsPlist } from "expo/config-plugins";
 import { APP_SCHEME } from "../domain/links";
 import german from "./i18n/de/system.json";
 import english from "./i18n/en/system.json";
@@ -77,4 +78,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Our notifications are local. Expo would still claim push, which needs a paid Apple account.
+export default withEntitlementsPlist(config, (withPlist) => {
+  delete withPlist.modResults["aps-environment"];
+  return withPlist;
+});

@@ -17,7 +17,8 @@ function scooter(share: number, { paint = GREEN, lamp = YELLOW, ground = "none" 
     ${wheels.join("")}
     <path d="${shapes.bars}" fill="none" stroke="${WHITE}" stroke-width="6"/>
     <path d="${shapes.seat}" fill="${WHITE}"/>
-    <path d="${shapes.body}${shapes.mudguard}${shapes.head}${shapes.bolt}" fill="${paint}" fill-rule="evenodd"/>
+    <path d="${shapes.body}${shapes.mudguard}${shapes.head}" fill="${paint}"/>
+    <path d="${shapes.bolt}" fill="${paint === WHITE ? WHITE : NAVY}"/>
     <path d="${shapes.lamp}" fill="${lamp}"/>
     <path d="${shapes.rays}" stroke="${lamp}" stroke-width="4"/>
   </svg>`;

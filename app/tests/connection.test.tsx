@@ -62,27 +62,6 @@ test("the spinner ends even if the server is never heard from again", async () =
   expect(screen.getByTestId("unlock")).toBeEnabled();
 });
 
-test("after an hour's sleep the stream reopens, and the first tap is not taken for a late one", async () => {
-  const world = await startWorld();
-  const { owner, at, report } = await world.pairedVehicle();
-  phone.isStreamCut = true;
-  await openApp(world, owner, at);
-  await screen.findByTestId("battery");
-
-  // The wall clock runs on in a sleeping phone, and the monotonic one does not.
-  await world.clock.jump(HOUR);
-  await report({});
-  const wallClock = Date.now;
-  const sleep = jest.spyOn(Date, "now").mockImplementation(() => wallClock() + HOUR);
-  await tap("unlock");
-  await expectText("lock-state", "Unlocked");
-  sleep.mockRestore();
-
-  const before = streams();
-  for (const [, listener] of AppState.addEventListener.mock.calls) listener("active");
-  expect(streams()).toBe(before + 1);
-});
-
 test("a guest sees only what the pass allows, and nothing once it is revoked", async () => {
   const world = await startWorld();
   const [{ owner, at }, guest] = [await world.pairedVehicle(), await world.signUp()];
@@ -120,7 +99,7 @@ test("a link for another server asks first, and that server never gets the old t
   await fill({ email: owner.user.email, password: owner.password });
   await tap("sign-in");
   await expectText("lock-state", "Locked");
-  expect(JSON.stringify(toOther())).toContain(owner.token);
+  expect(JSON.stringify(toOther())).toContain(JSON.parse(phone.vault.get("account")).token);
   expect(JSON.stringify(toOther())).not.toContain(user.token);
   calls.mockRestore();
 });
@@ -131,4 +110,26 @@ test("plain HTTP to a public address is refused before anything is sent", async 
   await tap("connect");
   expect(await screen.findByText(/Use https:\/\//)).toBeOnTheScreen();
   expect(phone.requests).toEqual([]);
+});
+
+// Last, because a wall clock that is set back again delays the cache's next save.
+test("after an hour's sleep the stream reopens, and the first tap is not taken for a late one", async () => {
+  const world = await startWorld();
+  const { owner, at, report } = await world.pairedVehicle();
+  phone.isStreamCut = true;
+  await openApp(world, owner, at);
+  await screen.findByTestId("battery");
+
+  // The wall clock runs on in a sleeping phone, and the monotonic one does not.
+  await world.clock.jump(HOUR);
+  await report({});
+  const wallClock = Date.now;
+  const sleep = jest.spyOn(Date, "now").mockImplementation(() => wallClock() + HOUR);
+  await tap("unlock");
+  await expectText("lock-state", "Unlocked");
+  sleep.mockRestore();
+
+  const before = streams();
+  for (const [, listener] of AppState.addEventListener.mock.calls) listener("active");
+  expect(streams()).toBe(before + 1);
 });

@@ -21,8 +21,9 @@ interface Props {
   awayM: number | null;
 }
 
-/** Close enough that the circle of a good fix shows around the pin. */
-const NEAREST_SPAN_M = 10;
+// A good fix's circle just shows around the pin, and a rough one's nearly fills the map.
+const GOOD_SPAN_M = 16;
+const ROUGH_SPAN = 2.3;
 
 /** The mini map, and how far away the vehicle is. */
 export function Whereabouts({ vehicle, phone, awayM }: Props): ReactNode {
@@ -61,7 +62,7 @@ export function Whereabouts({ vehicle, phone, awayM }: Props): ReactNode {
       >
         <MapPane
           label={t("dashboard.where.liveMap")}
-          camera={{ follow: point, spanM: Math.max(NEAREST_SPAN_M, 3.4 * (accuracyM ?? 0)) }}
+          camera={{ follow: point, spanM: isRough ? ROUGH_SPAN * accuracyM : GOOD_SPAN_M }}
           pin={{ point, accuracyM }}
           style={styles.map}
           testID="mini-map"

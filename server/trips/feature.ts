@@ -42,6 +42,8 @@ export function tripsFeature(services: Services): Feature {
             body: tripRequestSchema,
             response: { 200: routePreviewSchema },
           },
+          // `previewOf` names every field, and checking each point of a line again is slow.
+          serializerCompiler: () => JSON.stringify,
         },
         async ({ user, body }) => previewOf(await planTrip(services, user.id, body)),
       );

@@ -1,6 +1,7 @@
 import type { Alert } from "@svr/domain/alerts";
 import { keys, queryClient } from "./cache";
 import { onServerEvent } from "./events";
+import { accountStore } from "./session";
 
 /** How alerts reach the phone. A push service would be another implementation of this. */
 export interface PushChannel {
@@ -20,14 +21,15 @@ function createStreamChannel(): PushChannel {
   onServerEvent("alert", (alert: Alert) => {
     // An alert that is raised while the stream opens comes both live and in the catch-up.
     const message = `${alert.id} ${alert.status}`;
-    if (!session || session.delivered.has(message)) return;
+    if (!session || session.token !== accountStore.get()?.token) return;
+    if (session.delivered.has(message)) return;
     session.delivered.add(message);
     for (const handler of handlers) handler(alert);
   });
 
   return {
     register(token) {
-      if (session?.token !== token) session = { token, delivered: new Set() };
+      session = { token, delivered: new Set() };
       // A phone that has never had an alert must still hear of one that came while it was closed.
       queryClient.setQueryData<string>(keys.lastEventId, (known) => known ?? BEFORE_ANY_ALERT);
     },

@@ -3,7 +3,7 @@ import { alertTypeSchema, type AlertType } from "@svr/domain/accounts";
 import type { Alert } from "@svr/domain/alerts";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { View } from "react-native";
 import { useAlerts, type AlertFilter } from "api/alerts";
 import { AlertSheet } from "components/alerts/AlertSheet";
 import { circumstancesOf, lookOf, titleOf } from "components/alerts/describe";
@@ -44,12 +44,7 @@ export function AlertsScreen({ route }: ScreenProps<"Alerts">): ReactNode {
 
   return (
     <Screen title={t("alerts.title")} layout="fill" testID="alerts">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={{ flexGrow: 0, flexShrink: 0 }}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GAP }}
-      >
+      <View style={{ paddingHorizontal: GUTTER, paddingBottom: GAP }}>
         <Choice
           look="chips"
           label={t("alerts.filter")}
@@ -58,7 +53,7 @@ export function AlertsScreen({ route }: ScreenProps<"Alerts">): ReactNode {
           onChange={setShowing}
           testID="alert-filter"
         />
-      </ScrollView>
+      </View>
       <PagedList
         query={query}
         renderItem={renderAlert}

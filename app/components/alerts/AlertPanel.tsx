@@ -14,8 +14,9 @@ import { MapPane } from "components/map/MapPane";
 import { PillButton } from "components/PillButton";
 import { toast } from "components/toast";
 import { useFormat } from "utils/format";
+import { pointOf } from "utils/goal";
 import { AlertSummary } from "./AlertSummary";
-import { lookOf, pointOf } from "./describe";
+import { lookOf } from "./describe";
 import { NavigateButton } from "./NavigateButton";
 
 interface Props {

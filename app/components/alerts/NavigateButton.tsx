@@ -3,8 +3,8 @@ import type { Alert } from "@svr/domain/alerts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PillButton } from "components/PillButton";
+import { pointOf } from "utils/goal";
 import { navigateToAlert } from "./actions";
-import { pointOf } from "./describe";
 
 interface Props {
   alert: Alert;

@@ -3,10 +3,11 @@ import type { Alert } from "@svr/domain/alerts";
 import { navigationRef } from "routes/links";
 
 /** All that a notification must carry for its taps to work before the server has answered. */
-export type AlertLead = Pick<Alert, "id" | "lat" | "lng" | "vehicleName">;
+export type AlertLead = Pick<Alert, "id" | "vehicleId" | "lat" | "lng" | "vehicleName">;
 
-export const leadOf = ({ id, lat, lng, vehicleName }: Alert): AlertLead => ({
+export const leadOf = ({ id, vehicleId, lat, lng, vehicleName }: Alert): AlertLead => ({
   id,
+  vehicleId,
   lat,
   lng,
   vehicleName,
@@ -17,9 +18,9 @@ export const openAlert = ({ id }: AlertLead): void =>
 
 /** Starts guidance with no preview. */
 export function navigateToAlert(alert: AlertLead): void {
-  const { id: alertId, lat, lng, vehicleName: name } = alert;
+  const { id: alertId, vehicleId: targetVehicleId, lat, lng, vehicleName: name } = alert;
   if (lat === null || lng === null) return openAlert(alert);
-  const params = { lat, lng, name, alertId, startNow: true };
+  const params = { lat, lng, name, alertId, targetVehicleId, startNow: true };
   navigationRef.dispatch(StackActions.push("Navigation", params));
 }
 

@@ -4,10 +4,10 @@ import FallIcon from "@material-symbols/svg-400/rounded/falling.svg";
 import TheftIcon from "@material-symbols/svg-400/rounded/gpp_maybe.svg";
 import type { AlertType } from "@svr/domain/accounts";
 import type { Alert } from "@svr/domain/alerts";
-import type { Point } from "@svr/domain/geo";
 import i18next from "i18next";
 import type { Glyph } from "components/Icon";
 import type { Format } from "utils/format";
+import { pointOf } from "utils/goal";
 import type { Tone } from "utils/theme";
 
 const GLYPHS: Record<AlertType, Glyph> = {
@@ -21,9 +21,6 @@ export function lookOf({ type, status, severity }: Alert): { glyph: Glyph; tone:
   const openTone = severity === "critical" ? "danger" : "warning";
   return { glyph: GLYPHS[type], tone: status === "resolved" ? "muted" : openTone };
 }
-
-export const pointOf = ({ lat, lng }: Alert): Point | null =>
-  lat === null || lng === null ? null : { lat, lng };
 
 export function titleOf({ type, batteryPct }: Alert, format: Format): string {
   const title = i18next.t(`alerts.titles.${type}`);

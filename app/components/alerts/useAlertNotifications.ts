@@ -9,10 +9,11 @@ import { serverNow } from "api/serverTime";
 import { accountStore } from "api/session";
 import { toast } from "components/toast";
 import { useFormat } from "utils/format";
+import { pointOf } from "utils/goal";
 import * as notifications from "utils/notifications";
 import { askForNotifications } from "utils/useNotificationPermission";
 import { isAlertOnScreen, leadOf, navigateToAlert, openAlert, type AlertLead } from "./actions";
-import { circumstancesOf, pointOf, titleOf } from "./describe";
+import { circumstancesOf, titleOf } from "./describe";
 
 /** A newer alert takes the place of one like it, so that a long theft fills no lock screen. */
 const topicOf = ({ vehicleId, type }: Alert): string => `alert-${vehicleId}-${type}`;

@@ -141,7 +141,7 @@ test("an edit reaches the guest's open Dashboard, and so does the end", async ({
   await expect(guestPage.getByTestId("ignition_on")).toBeVisible();
   await world.clock.jump(8 * MINUTE);
   await expect(guestPage.getByTestId("access-revoked")).toContainText("Your pass has expired.");
-  await expect(page.getByTestId("pass")).toContainText("Expired");
+  await expect(page.getByTestId("keys").getByTestId("pass")).toContainText("Expired");
 });
 
 test.describe("as the clocks go back in Berlin", () => {

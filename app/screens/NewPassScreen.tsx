@@ -2,12 +2,13 @@ import type { KeyPass } from "@svr/domain/passes";
 import { DAY, MINUTE } from "@svr/domain/time";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { createPass } from "api/passes";
+import { createPass, usePasses } from "api/passes";
 import { serverNow } from "api/serverTime";
 import { InviteCode } from "components/passes/InviteCode";
 import { PermissionsField, TimeField } from "components/passes/PassFields";
 import { PassRow } from "components/passes/PassRow";
 import { PillButton } from "components/PillButton";
+import { QueryView } from "components/QueryView";
 import { Screen } from "components/Screen";
 import { TextField } from "components/TextField";
 import { toast } from "components/toast";
@@ -72,8 +73,18 @@ function NewPassForm({ vehicleId, onCreated }: FormProps): ReactNode {
 
 export function NewPassScreen({ route, navigation }: ScreenProps<"NewPass">): ReactNode {
   const { t } = useTranslation();
+  const { vehicleId } = route.params;
   const [pass, setPass] = useState<KeyPass | null>(null);
-  if (!pass) return <NewPassForm vehicleId={route.params.vehicleId} onCreated={setPass} />;
+  const passes = usePasses(vehicleId);
+  // Opened by a link, the form waits to learn whether the user may lend, and the server's time.
+  if (!passes.data) {
+    return (
+      <Screen title={t("passes.new")} exit="close">
+        <QueryView query={passes}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+  if (!pass) return <NewPassForm vehicleId={vehicleId} onCreated={setPass} />;
   return (
     <Screen
       title={t("passes.invite.title")}

@@ -28,7 +28,11 @@ export function usePassWords(): PassWords {
   const when: PassWords["when"] = (at) => format.dateTime(at) + offsetNote(new Date(at).getTime());
   return {
     when,
-    window: ({ startsAt, endsAt }) => `${when(startsAt)} – ${when(endsAt)}`,
+    window({ startsAt, endsAt }) {
+      const isOneDay = format.day(startsAt) === format.day(endsAt);
+      const end = isOneDay ? format.time(endsAt) + offsetNote(Date.parse(endsAt)) : when(endsAt);
+      return `${when(startsAt)} – ${end}`;
+    },
     status: ({ status, holderId, startsAt }) =>
       status === "invited" && holderId !== null
         ? t("passes.starts", { time: when(startsAt) })

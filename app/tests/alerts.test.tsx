@@ -1,0 +1,123 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { openURL } from "expo-linking";
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import { signOut } from "api/account";
+import { expectText, openApp, reopenApp, startWorld, tap } from "./support/app";
+import { phone } from "./support/phone";
+import { importRemote } from "./support/remote";
+
+jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => true) }));
+
+const notified = () =>
+  Notifications.scheduleNotificationAsync.mock.calls.map(([request]) => request);
+const expectNotified = (...titles) =>
+  waitFor(() => expect(notified().map(({ content }) => content.title)).toEqual(titles));
+const responseTo = (request, actionIdentifier = Notifications.DEFAULT_ACTION_IDENTIFIER) => ({
+  actionIdentifier,
+  notification: { request },
+});
+
+async function inTown() {
+  const { useDemoMap, LANDMARKS } = await importRemote("testing/demo-map.ts");
+  const world = await startWorld({ prepare: useDemoMap });
+  phone.permissions.location = "granted";
+  phone.position = LANDMARKS.home;
+  const scooter = await world.pairedVehicle({ state: LANDMARKS.station });
+  async function expectGuidance() {
+    await screen.findByTestId("stop-trip");
+    const { items } = await scooter.owner.read("/trips");
+    expect(items).toMatchObject([{ to: { lat: expect.closeTo(LANDMARKS.station.lat, 6) } }]);
+  }
+  return { ...scooter, world, expectGuidance };
+}
+
+test("acceptance check 7: a collision is notified, opens, and Navigate starts guidance", async () => {
+  const { world, owner, report, expectGuidance } = await inTown();
+  await openApp(world, owner);
+  await report({ event: "collision" });
+  await expectNotified("Collision detected");
+  expect(notified()[0].trigger).toEqual({ channelId: "safety" });
+  const channels = Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
+  expect(channels.includes("safety")).toBe(Platform.OS === "android");
+
+  const [onTap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  act(() => onTap(responseTo(notified()[0])));
+  await expectText("alert-summary", "Scooter");
+  await tap("call-emergency");
+  expect(openURL).toHaveBeenCalledWith("tel:999");
+  await tap("navigate-to-alert");
+  await expectGuidance();
+});
+
+test("a notification's Navigate button starts guidance from a cold start", async () => {
+  const { world, owner, report, expectGuidance } = await inTown();
+  await report({ event: "fall" });
+  await openApp(world, owner);
+  await expectNotified("Fall detected");
+  const [category, [button]] = Notifications.setNotificationCategoryAsync.mock.lastCall;
+  expect([category, button.buttonTitle]).toEqual([
+    notified()[0].content.categoryIdentifier,
+    "Navigate",
+  ]);
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(
+    responseTo(notified()[0], button.identifier),
+  );
+  await reopenApp();
+  await expectGuidance();
+});
+
+test("acceptance check 8: 22, 19, 18 and 17 are notified and listed once", async () => {
+  const world = await startWorld();
+  const { owner, at, report } = await world.pairedVehicle();
+  await openApp(world, owner, `${at}/alerts`);
+  await screen.findByTestId("no-alerts");
+  for (const batteryPct of [22, 19, 18, 17]) await report({ batteryPct });
+  await expectNotified("Low battery: 19%");
+  await expectText("alert-row", "Low battery: 19%");
+  expect((await owner.read(`${at}/alerts`)).items).toHaveLength(1);
+
+  await tap("alert-row");
+  await tap("resolve");
+  await expectText("alert-row", "Resolved");
+  const { identifier } = notified()[0];
+  await waitFor(() =>
+    expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(identifier),
+  );
+});
+
+test("each alert is notified once across restarts, a muted one never, none after sign-out", async () => {
+  const world = await startWorld();
+  const { owner, at, report } = await world.pairedVehicle();
+  await owner.patch("/me", { mutedAlerts: ["low_battery"] });
+  await report({ event: "fall" });
+  await openApp(world, owner);
+  await expectNotified("Fall detected");
+  const [{ id }] = (await owner.read(`${at}/alerts`)).items;
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem("cache")).toContain(`"data":"${id}"`),
+  );
+
+  phone.isOffline = true;
+  await reopenApp();
+  await report({ batteryPct: 10 });
+  await report({ event: "collision" });
+  phone.isOffline = false;
+  await expectNotified("Fall detected", "Collision detected");
+
+  Notifications.dismissAllNotificationsAsync.mockClear();
+  await act(signOut);
+  await waitFor(() => expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled());
+});
+
+test("with notifications denied, a banner says so and an alert shows in the app", async () => {
+  const world = await startWorld();
+  const { owner, report } = await world.pairedVehicle();
+  phone.permissions.notifications = "denied";
+  await openApp(world, owner);
+  await expectText("notifications-off", "Safety alerts will not arrive");
+  await report({ event: "collision" });
+  await expectText("alert-push", "Collision detected");
+  expect(notified()).toEqual([]);
+});

@@ -42,6 +42,9 @@ const FRESH_SHARE = 0.03;
 const MAX_LATE_S = 3;
 /** A needless "Rerouting" is about four times as bad as a wrong turn noticed one fix later. */
 const SURE_OFF = 0.8;
+/** When the next fix is only a moment away, waiting for it costs little, so the odds are longer. */
+const SURE_OFF_WHEN_FREQUENT = 0.97;
+const FREQUENT_S = 2.5;
 const SURE_ON = 0.9;
 /** A reflection can hold for a few seconds, so a quick run of fixes proves less than it seems to. */
 const DOUBT_LASTS_MS = 3 * SECOND;
@@ -136,7 +139,7 @@ export class Tracker {
     if (fix.point) this.see(fix, this.path.flatten(fix.point), mayHaveMoved);
     else this.hypotheses = prune(this.hypotheses, this.path);
     if (seconds > 0) this.followVelocity(before, seconds);
-    this.decide();
+    this.decide(seconds < FREQUENT_S ? SURE_OFF_WHEN_FREQUENT : SURE_OFF);
   }
 
   private speedIn({ speedKmh }: GuideFix): Speed {
@@ -185,7 +188,7 @@ export class Tracker {
     };
   }
 
-  private decide(): void {
+  private decide(sureOff: number): void {
     let [onRoute, total] = [0, 0];
     for (const { isOnRoute, weight } of this.hypotheses) {
       total += weight;
@@ -193,10 +196,9 @@ export class Tracker {
     }
     const chanceOn = onRoute / total;
     if (1 - chanceOn <= SURE_OFF) this.undoubtedAt = this.at;
+    const hasLasted = this.at - this.undoubtedAt >= DOUBT_LASTS_MS;
     if (chanceOn > SURE_ON) this.isOffRoute = false;
-    else if (this.seenAt === this.at && this.at - this.undoubtedAt >= DOUBT_LASTS_MS) {
-      this.isOffRoute = true;
-    }
+    else if (1 - chanceOn > sureOff && hasLasted && this.seenAt === this.at) this.isOffRoute = true;
     const likeliest = this.hypotheses.find(({ isOnRoute }) => isOnRoute);
     if (likeliest && !this.isOffRoute) this.alongM = likeliest.state.mean(ALONG);
   }

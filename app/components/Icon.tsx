@@ -1,4 +1,4 @@
-import type { FC, ReactNode } from "react";
+import { memo, type FC, type ReactNode } from "react";
 import { View } from "react-native";
 import type { SvgProps } from "react-native-svg";
 import { softOf, TOUCH, usePalette, type Palette, type Tone } from "utils/theme";
@@ -12,13 +12,18 @@ interface Props {
   tone?: keyof Palette;
 }
 
-export function Icon({ glyph: Drawing, size = 24, tone = "ink" }: Props): ReactNode {
+// Drawings cost the most to render, and a report changes hardly any.
+export const Icon = memo(function Icon({
+  glyph: Drawing,
+  size = 24,
+  tone = "ink",
+}: Props): ReactNode {
   return (
     <View aria-hidden>
       <Drawing width={size} height={size} fill={usePalette()[tone]} />
     </View>
   );
-}
+});
 
 /** An icon in a tinted circle. */
 export function IconDisc({

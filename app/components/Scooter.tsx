@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Ellipse, G, Path } from "react-native-svg";
 import shapes from "../assets/scooter.json";
@@ -14,7 +14,7 @@ interface Props {
 
 const LAMPLIGHT = "#FFC533";
 
-export function Scooter({ width, isAsleep, isLit }: Props): ReactNode {
+export const Scooter = memo(function Scooter({ width, isAsleep, isLit }: Props): ReactNode {
   const palette = usePalette();
   const paint = isAsleep ? palette.outline : palette.vivid;
   return (
@@ -45,4 +45,4 @@ export function Scooter({ width, isAsleep, isLit }: Props): ReactNode {
       </Svg>
     </View>
   );
-}
+});

@@ -75,6 +75,7 @@ export function Status({
         <Bar
           progress={(batteryPct ?? 0) / 100}
           width={null}
+          animated={false}
           height={16}
           borderRadius={8}
           borderWidth={0}

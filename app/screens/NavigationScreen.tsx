@@ -1,11 +1,9 @@
 import NoPositionIcon from "@material-symbols/svg-400/rounded/wrong_location.svg";
 import { CommonActions, useIsFocused } from "@react-navigation/native";
-import type { Alert } from "@svr/domain/alerts";
 import type { Destination } from "@svr/domain/trips";
-import { skipToken, useQuery } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { api } from "api/client";
+import { useAlert } from "api/alerts";
 import { useTrip } from "api/trips";
 import { Arrival } from "components/navigation/Arrival";
 import { Chooser } from "components/navigation/Chooser";
@@ -16,32 +14,15 @@ import { QueryView } from "components/QueryView";
 import { Screen } from "components/Screen";
 import { TripWatcher } from "components/TripWatcher";
 import type { ScreenProps } from "types";
-import { goalOf, pointOf, type NavigationParams } from "utils/goal";
+import { goalOf, pointOf, type Goal, type NavigationParams } from "utils/goal";
 
 type Props = Pick<ScreenProps<"Navigation">, "navigation"> & {
   params: NavigationParams;
   routeKey: string;
 };
 
-/** A destination has been given, by its position or by an alert. */
-function Planning({ navigation, params, routeKey }: Props): ReactNode {
-  const { t } = useTranslation();
-  const { alertId, vehicleId, startNow = false } = params;
-  const alert = useQuery({
-    queryKey: ["alert-to-reach", alertId],
-    queryFn:
-      alertId && !(params.targetVehicleId && pointOf(params))
-        ? ({ signal }) => api.get<Alert>(`/alerts/${encodeURIComponent(alertId)}`, { signal })
-        : skipToken,
-  });
-  const { data } = alert;
-  const goal = goalOf({
-    ...params,
-    ...(!pointOf(params) && pointOf(data)),
-    name: params.name ?? data?.vehicleName,
-    targetVehicleId: params.targetVehicleId ?? data?.vehicleId,
-  });
-
+function Planning({ navigation, params, routeKey, goal }: Props & { goal: Goal }): ReactNode {
+  const { vehicleId, startNow = false } = params;
   // The screens that led here are dropped, so that going back leaves navigation.
   const showTrip = () =>
     navigation.dispatch((state) => {
@@ -50,16 +31,6 @@ function Planning({ navigation, params, routeKey }: Props): ReactNode {
         .map((route) => (route.key === routeKey ? { ...route, params: { vehicleId } } : route));
       return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
-
-  if (!goal || alert.isLoading) {
-    return (
-      <Screen title={t("navigation.title")}>
-        <QueryView query={alert}>
-          {() => <Notice glyph={NoPositionIcon} tone="muted" title={t("navigation.noPlace")} />}
-        </QueryView>
-      </Screen>
-    );
-  }
   return (
     <Preview
       key={JSON.stringify(params)}
@@ -68,6 +39,27 @@ function Planning({ navigation, params, routeKey }: Props): ReactNode {
       onStarted={showTrip}
       onDivert={(charger) => navigation.push("Navigation", { vehicleId, ...charger })}
     />
+  );
+}
+
+/** The alert tells whose vehicle is the target. If it cannot be read, its position will do. */
+function PlanningForAlert({ alertId, ...props }: Props & { alertId: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useAlert(alertId);
+  const { data: alert } = query;
+  const goal = goalOf({
+    name: alert?.vehicleName,
+    targetVehicleId: alert?.vehicleId,
+    ...pointOf(alert),
+    ...props.params,
+  });
+  if (goal && (alert || query.errorUpdateCount > 0)) return <Planning {...props} goal={goal} />;
+  return (
+    <Screen title={t("navigation.title")}>
+      <QueryView query={query}>
+        {() => <Notice glyph={NoPositionIcon} tone="muted" title={t("alerts.noPosition")} />}
+      </QueryView>
+    </Screen>
   );
 }
 
@@ -102,11 +94,18 @@ function Underway({ navigation, params: { vehicleId } }: Props): ReactNode {
 
 export function NavigationScreen({ navigation, route }: ScreenProps<"Navigation">): ReactNode {
   const params = route.params ?? {};
-  const Phase = params.alertId || pointOf(params) ? Planning : Underway;
+  const props = { navigation, params, routeKey: route.key };
+  const goal = goalOf(params);
   return (
     <>
       {useIsFocused() && <TripWatcher />}
-      <Phase navigation={navigation} params={params} routeKey={route.key} />
+      {params.alertId ? (
+        <PlanningForAlert {...props} alertId={params.alertId} />
+      ) : goal ? (
+        <Planning {...props} goal={goal} />
+      ) : (
+        <Underway {...props} />
+      )}
     </>
   );
 }

@@ -13,7 +13,7 @@ interface Props {
   glyph: Glyph;
   /** Takes the glyph's place with a pointer. North is up, as on the map. */
   bearingDeg?: number;
-  testID?: string;
+  testID: string;
 }
 
 /** Stands in the turn's place whenever no turn can be trusted. */
@@ -30,7 +30,9 @@ export function StateCard({ title, detail, tone, glyph, bearingDeg, testID }: Pr
         <Icon glyph={bearingDeg === undefined ? glyph : BearingIcon} size={64} tone={tone} />
       </View>
       <View style={styles.words}>
-        <Text kind="title">{title}</Text>
+        <Text kind="title" testID={`${testID}-title`}>
+          {title}
+        </Text>
         {detail && <Text>{detail}</Text>}
       </View>
     </View>

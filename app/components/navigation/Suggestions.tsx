@@ -59,7 +59,7 @@ export function Suggestions({ near, centre, onChoose, ...marks }: Props): ReactN
       <Section title={t("navigation.choose.alerts")}>
         {emergencies.map((alert) => {
           const point = pointOf(alert);
-          const name = `${t(`navigation.alert.${alert.type}`)} · ${alert.vehicleName}`;
+          const name = `${t(`alerts.titles.${alert.type}`)} · ${alert.vehicleName}`;
           return (
             point && (
               <PlaceRow

@@ -1,0 +1,109 @@
+import { movedBy } from "@svr/domain/geo";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import * as KeepAwake from "expo-keep-awake";
+import { openURL } from "expo-linking";
+import * as Speech from "expo-speech";
+import { Linking, Platform } from "react-native";
+import { navigationRef } from "routes/links";
+import { expectText, openApp, startWorld, tap } from "./support/app";
+import { movePhone, phone } from "./support/phone";
+import { importRemote } from "./support/remote";
+
+jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => true) }));
+
+async function scooterInTown() {
+  const { LANDMARKS, useDemoMap: prepare } = await importRemote("testing/demo-map.ts");
+  const { RUNNING } = await importRemote("testing/trips-line.ts");
+  const world = await startWorld({ prepare });
+  const scooter = await world.pairedVehicle({ state: { ...RUNNING, ...LANDMARKS.home } });
+  const preview = ({ lat, lng }) =>
+    openApp(
+      world,
+      scooter.owner,
+      `navigation?vehicleId=${scooter.vehicle.id}&lat=${lat}&lng=${lng}`,
+    );
+  return { ...scooter, world, LANDMARKS, preview };
+}
+
+const fixesSent = () => phone.requests.filter((request) => request.endsWith("/fixes")).length;
+
+test("a trip speaks, keeps the screen on and sends fixes, until it is stopped", async () => {
+  const { LANDMARKS, preview, unit } = await scooterInTown();
+  phone.permissions.location = "granted";
+  movePhone(LANDMARKS.home);
+  await preview(LANDMARKS.station);
+  await expectText("route-distance", "1.4 km");
+  expect(KeepAwake.activateKeepAwakeAsync).not.toHaveBeenCalled();
+
+  await tap("start-trip");
+  await expectText("mirror-status", "Mirroring");
+  await expectText("turn-instruction", "Take exit 3");
+  expect(Speech.speak).toHaveBeenCalledWith(
+    expect.stringContaining("at the roundabout, take the third exit to Station Road"),
+    expect.objectContaining({ language: "en" }),
+  );
+  expect(KeepAwake.activateKeepAwakeAsync).toHaveBeenCalled();
+  expect(KeepAwake.deactivateKeepAwake).not.toHaveBeenCalled();
+  await waitFor(() => expect(fixesSent()).toBe(1));
+
+  Speech.stop.mockClear();
+  await tap("mute");
+  expect(Speech.stop).toHaveBeenCalled();
+
+  await tap("stop-trip");
+  await waitFor(async () => expect(await unit.display.view()).toEqual({ state: "idle" }));
+  expect(KeepAwake.deactivateKeepAwake).toHaveBeenCalled();
+  expect(phone.positionWatchers.size).toBe(0);
+});
+
+test("a trip on the vehicle never asks for the phone's location", async () => {
+  const { LANDMARKS, preview } = await scooterInTown();
+  await preview(LANDMARKS.station);
+  await tap("start-trip");
+  await expectText("mirror-status", "Mirroring");
+  expect(phone.permissions.location).toBe("undetermined");
+  expect(fixesSent()).toBe(0);
+});
+
+test("an alert starts guidance with no preview, once the phone knows where it is", async () => {
+  const { LANDMARKS, world, owner, report, at } = await scooterInTown();
+  await report({ event: "collision" });
+  const [alert] = (await owner.read(`${at}/alerts`)).items;
+  await openApp(world, owner);
+  act(() => navigationRef.navigate("Navigation", { alertId: alert.id, startNow: true }));
+  await expectText("start-trip", "Finding your position");
+  await waitFor(() => expect(phone.positionWatchers.size).toBe(1));
+
+  act(() => movePhone(movedBy(LANDMARKS.home, { east: 300, north: 0 })));
+  await expectText("turn-distance", "300 m");
+  expect((await owner.read("/trips")).items).toMatchObject([{ mode: "walk", mirror: false }]);
+  expect(phone.requests.filter((request) => /POST .*\/(routes|trips)$/.test(request))).toEqual([
+    expect.stringMatching(/trips$/),
+  ]);
+});
+
+test("with location denied, Navigate here leads to the settings", async () => {
+  const { world, owner, at } = await scooterInTown();
+  phone.permissions.location = "denied";
+  const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+  await openApp(world, owner, `${at}/map`);
+  await tap("navigate-here");
+  fireEvent.press(await screen.findByText("Open settings"));
+  expect(openSettings).toHaveBeenCalled();
+});
+
+test("outside the map, the destination goes to the phone's own maps app", async () => {
+  const { preview } = await scooterInTown();
+  await preview({ lat: 48.5, lng: -3.25 });
+  await expectText("no-route", "No road near this point");
+  await tap("open-maps-app");
+  expect(openURL).toHaveBeenCalledWith(
+    Platform.OS === "ios"
+      ? "maps://?daddr=48.500000,-3.250000"
+      : "geo:48.500000,-3.250000?q=48.500000,-3.250000",
+  );
+
+  openURL.mockRejectedValueOnce(new Error("No activity found"));
+  await tap("open-maps-app");
+  await expectText("toast", "This phone has no maps app");
+});

@@ -71,7 +71,7 @@ test("a trip's destination becomes a recent place, for that account alone", asyn
   await seen(page, "open-navigation").click();
   await expect(seen(page, "recent-place")).toContainText("Central Station");
 
-  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  const stored = () => scooter.savedOn(page);
   await expect.poll(stored).toContain("Central Station");
   await scooter.owner.post("/auth/sign-out");
   await seen(page, "search").fill("x");
@@ -98,10 +98,9 @@ test("a short range is labelled as an estimate, and a charger within reach is of
   const page = await scooter.navigation({ to: { ...LANDMARKS.windmill, name: "Old Windmill" } });
   await expect(seen(page, "range-warning")).toContainText("Estimated range: 1.2 km.");
   await expect(seen(page, "route-battery")).toContainText("estimated");
-  const offer = page.getByRole("button", { name: /Go to Market Hall charger/ });
-  await expect(offer).toBeVisible();
+  await expect(seen(page, "range-warning")).toContainText("Market Hall charger (demo) is 798 m");
   await screenshot(page, "navigation-range");
-  await offer.click();
+  await page.getByRole("button", { name: "Go to the charger" }).click();
   await expect(heading(page, "Market Hall charger (demo)")).toBeVisible();
   await expect(seen(page, "route-distance")).toBeVisible();
   await expect(seen(page, "range-warning")).toHaveCount(0);
@@ -121,6 +120,7 @@ for (const [landmark, cause, beeline] of [
     await expect(seen(page, "start-trip")).toHaveCount(0);
     await screenshot(page, `navigation-${landmark}`);
 
+    await page.context().route(/^https:/, (route) => route.abort());
     await page.evaluate(() => (window.open = (url) => (window.opened = String(url))));
     await seen(page, "open-maps-app").click();
     await expect
@@ -132,7 +132,7 @@ for (const [landmark, cause, beeline] of [
 test("without a connection the preview says so, and can be tried again", async ({ town }) => {
   const page = await (await town()).navigation();
   await expect(seen(page, "charger")).toHaveCount(3);
-  await page.context().setOffline(true);
+  await page.route("**/api/v1/**", (route) => route.abort());
   await seen(page, "search").fill("station");
   await expect(seen(page, "load-failed")).toContainText("No connection to the server");
   await seen(page, "search").fill("");
@@ -140,16 +140,14 @@ test("without a connection the preview says so, and can be tried again", async (
   await expect(seen(page, "no-route")).toContainText("No connection to the server");
   await expect(seen(page, "beeline")).toBeVisible();
 
-  await page.route("**/api/v1/routes", (route) => route.abort(), { times: 1 });
-  await page.context().setOffline(false);
-  await expect(async () => {
-    await page.getByRole("button", { name: "Try again" }).click({ timeout: 1000 });
-    await expect(seen(page, "route-distance")).toBeVisible({ timeout: 5000 });
-  }).toPass();
+  await page.unrouteAll();
+  await page.getByRole("button", { name: "Try again" }).click();
+  await expect(seen(page, "route-distance")).toBeVisible();
 });
 
 test("an open alert is offered, and its trip follows the phone", async ({ town }) => {
   const scooter = await town();
+  await scooter.owner.patch("/me", { mutedAlerts: ["fall"] });
   await scooter.report({ event: "fall" });
   const page = await scooter.navigation(phoneAt(at(-200, 0)));
   await seen(page, "place").filter({ hasText: "Fall detected · Scooter" }).click();

@@ -49,7 +49,7 @@ test("a close second turn is previewed, in German and miles on a small phone", a
   await seen(page, "start-trip").click();
   await expect(seen(page, "turn-instruction")).toHaveText("Rechts abbiegen");
   await expect(seen(page, "turn-distance")).toHaveText("500 ft");
-  await expect(seen(page, "turn-then").getByRole("img")).toHaveAccessibleName("Links abbiegen");
+  await expect(seen(page, "turn-then").getByLabel("Links abbiegen")).toBeVisible();
   await expect(seen(page, "speed-limit")).toHaveText("19");
   await expect(status(page)).toHaveText("Wird gespiegelt");
   await expect(seen(page, "stop-trip")).toBeInViewport({ ratio: 1 });
@@ -59,12 +59,8 @@ test("a close second turn is previewed, in German and miles on a small phone", a
 test("lanes show where the map has them", async ({ town }) => {
   const scooter = await town({ from: at(-1000, 0) });
   const page = await scooter.setOff({ to: at(-800, 150) });
-  await expect(seen(page, "turn-lanes").getByRole("img").first()).toHaveAccessibleName(
-    "Lane 1: use",
-  );
-  await expect(seen(page, "turn-lanes").getByRole("img").last()).toHaveAccessibleName(
-    "Lane 2: avoid",
-  );
+  await expect(seen(page, "turn-lanes").getByLabel("Lane 1: use")).toBeVisible();
+  await expect(seen(page, "turn-lanes").getByLabel("Lane 2: avoid")).toBeVisible();
   await screenshot(page, "navigation-lanes");
 });
 
@@ -75,7 +71,7 @@ test("a range that falls short on the way offers a charger, and the trip goes th
   const page = await scooter.setOff({ to: LANDMARKS.windmill });
   await scooter.ride([at(-500, 0)], { sensed: { rangeKm: 1.1 } });
   await expect(seen(page, "range-warning")).toContainText("Range: 1.1 km.");
-  const offer = page.getByRole("button", { name: /Go to Market Hall charger/ });
+  const offer = page.getByRole("button", { name: "Go to the charger" });
   await expect(offer).toBeVisible();
   await screenshot(page, "navigation-range-riding");
   await offer.click();
@@ -158,7 +154,7 @@ test("a lost link shows Signal lost, and Stop still works and reaches the displa
   town,
   world,
 }) => {
-  const { unit, pass, setOff, owner } = await town();
+  const { unit, pass, setOff, owner, savedOn } = await town();
   const page = await setOff({ before: cutStream });
   await expect(status(page)).toHaveText("Mirroring");
 
@@ -173,7 +169,7 @@ test("a lost link shows Signal lost, and Stop still works and reaches the displa
   await seen(page, "stop-trip").click();
   await expect(page.getByTestId("toast")).toContainText("Stopped on this phone");
   await expect(seen(page, "riding")).toHaveCount(0);
-  await expect.poll(() => page.evaluate(() => localStorage.cache)).toContain("stopping-trip");
+  await expect.poll(() => savedOn(page)).toContain("stopping-trip");
   await page.unrouteAll();
   await page.goto(world.url);
   await expect.poll(() => unit.display.view().state).toBe("idle");

@@ -114,8 +114,8 @@ export async function changeTrip(id: string, changes: TripChanges): Promise<void
 
 /** Ends the trip on the phone at once. False when the server has yet to hear of it. */
 export async function stopTrip(id: string): Promise<boolean> {
-  void queryClient.cancelQueries({ queryKey: TRIP_KEY }, { revert: false });
   queryClient.setQueryData(STOPPING_KEY, id);
+  await queryClient.cancelQueries({ queryKey: TRIP_KEY });
   keep({ trip: null });
   await refresh();
   return stoppingId() !== id;

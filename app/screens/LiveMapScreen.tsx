@@ -26,12 +26,14 @@ import { pointOf } from "utils/goal";
 import { usePhonePosition } from "utils/usePhonePosition";
 
 const [CHARGERS_IN_VIEW, CHARGERS_DRAWN] = [3, 40];
-const LEAST_SPAN_M = 150;
+/** Parked, the circle of a good fix shows around the pin. Moving, the pin stays in view. */
+const SPAN_M = { parked: 40, moving: 250 };
 
 function LiveMap({ vehicle, point }: { vehicle: Vehicle; point: Point }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { accuracyM } = vehicle.state;
+  const { accuracyM, engineState } = vehicle.state;
+  const leastSpanM = SPAN_M[engineState === "running" ? "moving" : "parked"];
   const phone = usePhonePosition({ enabled: useIsFocused() });
   const list = useChargers(point);
   const [showsChargers, setShowsChargers] = useState(false);
@@ -53,7 +55,7 @@ function LiveMap({ vehicle, point }: { vehicle: Vehicle; point: Point }): ReactN
         camera={
           chosen
             ? { fit: [point, ...chargers.slice(0, CHARGERS_IN_VIEW)] }
-            : { follow: point, spanM: Math.max(LEAST_SPAN_M, 3 * (accuracyM ?? 0)) }
+            : { follow: point, spanM: Math.max(leastSpanM, 3 * (accuracyM ?? 0)) }
         }
         pin={{ point, accuracyM }}
         markers={chargers.map((charger) => ({

@@ -1,15 +1,12 @@
 import { movedBy } from "@svr/domain/geo";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as KeepAwake from "expo-keep-awake";
-import { openURL } from "expo-linking";
 import * as Speech from "expo-speech";
 import { Linking, Platform } from "react-native";
 import { navigationRef } from "routes/links";
 import { expectText, openApp, startWorld, tap } from "./support/app";
 import { movePhone, phone } from "./support/phone";
 import { importRemote } from "./support/remote";
-
-jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => true) }));
 
 async function scooterInTown() {
   const { LANDMARKS, useDemoMap: prepare } = await importRemote("testing/demo-map.ts");
@@ -94,6 +91,7 @@ test("with location denied, Navigate here leads to the settings", async () => {
 
 test("outside the map, the destination goes to the phone's own maps app", async () => {
   const { preview } = await scooterInTown();
+  const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
   await preview({ lat: 48.5, lng: -3.25 });
   await expectText("no-route", "No road near this point");
   await tap("open-maps-app");

@@ -86,6 +86,11 @@ export const test = base.extend({
         ...scooter,
         pass,
         phone,
+        /** What a phone has saved. It saves at most once a second, so this lets one pass. */
+        async savedOn(page) {
+          await pass(1);
+          return page.evaluate(() => JSON.stringify(localStorage));
+        },
         /** The Navigation screen: choosing, or with `to` its preview. */
         navigation,
         /** A phone that has just started a mirrored trip. */

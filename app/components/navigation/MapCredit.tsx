@@ -1,13 +1,12 @@
-import { openURL } from "expo-linking";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
+import { Linking, Pressable } from "react-native";
 import { useMapInfo } from "api/places";
 import { Text } from "components/Text";
 import { PRESSED_OPACITY, TOUCH } from "utils/theme";
 
 /** Whose streets and chargers these are. */
-export function MapCredit(): ReactNode {
+export function MapCredit({ namesDemo = true }: { namesDemo?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { credit, isDemo } = useMapInfo().data ?? {};
   const line = (text: string) => (
@@ -15,11 +14,11 @@ export function MapCredit(): ReactNode {
       {text}
     </Text>
   );
-  if (!credit) return isDemo && line(t("navigation.demoTown"));
+  if (!credit) return namesDemo && isDemo && line(t("navigation.demoTown"));
   return (
     <Pressable
       role="link"
-      onPress={() => void openURL(credit.url)}
+      onPress={() => void Linking.openURL(credit.url)}
       style={({ pressed }) => ({
         minHeight: TOUCH,
         marginVertical: -12,

@@ -27,21 +27,23 @@ function Warning(props: Shortfall & Pick<Props, "onDivert"> & { isEstimate: bool
   const range = t(`navigation.range.${isEstimate ? "estimated" : "reported"}`, {
     range: format.km(rangeKm),
   });
-  const name = stop ? chargerName(stop.charger) : "";
+  const banner = {
+    glyph: BatteryIcon,
+    title: t("navigation.range.short"),
+    testID: "range-warning",
+  };
+  if (stop === undefined) return <Banner {...banner} detail={range} />;
+  if (stop === null)
+    return <Banner {...banner} detail={`${range} ${t("navigation.range.noCharger")}`} />;
+
+  const { lat, lng } = stop.charger;
+  const name = chargerName(stop.charger);
+  const offer = t("navigation.range.offer", { name, distance: format.distance(stop.metres) });
   return (
     <Banner
-      glyph={BatteryIcon}
-      title={t("navigation.range.short")}
-      detail={stop === null ? `${range} ${t("navigation.range.noCharger")}` : range}
-      action={
-        stop
-          ? {
-              label: t("navigation.range.divert", { name, distance: format.distance(stop.metres) }),
-              onPress: () => onDivert({ lat: stop.charger.lat, lng: stop.charger.lng, name }),
-            }
-          : undefined
-      }
-      testID="range-warning"
+      {...banner}
+      detail={`${range} ${offer}`}
+      action={{ label: t("navigation.range.divert"), onPress: () => onDivert({ lat, lng, name }) }}
     />
   );
 }

@@ -19,6 +19,7 @@ import { GAP } from "utils/theme";
 import { setMuted, useIsMuted } from "utils/voice";
 import { GuidanceCard } from "./GuidanceCard";
 import { MapColumn } from "./MapColumn";
+import { MapCredit } from "./MapCredit";
 import { destinationName } from "./marks";
 import { MirrorSwitch } from "./MirrorSwitch";
 import { PhoneNote } from "./PhoneNote";
@@ -112,6 +113,7 @@ export function Riding({ trip, isOutOfTouch, onLeave }: Props): ReactNode {
               onDivert={(charger) => change.mutate({ to: charger })}
             />
             <RidingMap trip={trip} />
+            <MapCredit namesDemo={false} />
           </>
         ) : (
           <Notice

@@ -45,12 +45,13 @@ test("Nearby charging comes from the phone's own list, and works without the ser
 }) => {
   const scooter = await town(PARKED);
   const page = await scooter.phone(scooter.owner, "/");
-  await expect.poll(() => scooter.savedOn(page)).toContain("Harbour charger");
+  await expect.poll(() => scooter.savedOn(page)).toMatch(/^(?=.*Harbour charger)(?=.*isDemo)/);
   await page.route("**/api/v1/**", (route) => route.abort());
   await page.goto(`${page.url()}${scooter.at.slice(1)}/map`);
   await expect(seen(page, "last-updated")).toBeVisible();
 
   await seen(page, "nearby-charging").click();
+  await expect(seen(page, "map-credit")).toContainText("Demo town");
   await expect(seen(page, "charger")).toContainText("Orchard charger");
   await page.getByRole("button", { name: "Market Hall charger (demo)" }).click();
   await expect(seen(page, "charger")).toContainText("Schuko, Type 2770 m");

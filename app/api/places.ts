@@ -24,12 +24,13 @@ const SAME_PLACE_M = 20;
 /** The cache belongs to one account and is wiped at sign-out, and so are these. */
 const RECENTS_KEY = ["recent-places"];
 
-export const useMapInfo = (): UseQueryResult<MapInfo> =>
-  useQuery({
-    queryKey: ["map"],
-    queryFn: ({ signal }) => api.get<MapInfo>("/map", { signal }),
-    staleTime: HOUR,
-  });
+const mapQuery = queryOptions({
+  queryKey: ["map"],
+  queryFn: ({ signal }) => api.get<MapInfo>("/map", { signal }),
+  staleTime: HOUR,
+});
+
+export const useMapInfo = (): UseQueryResult<MapInfo> => useQuery(mapQuery);
 
 /** Of a whole country's chargers, those around `near` are kept. */
 const chargersQuery = (near: Point | null) =>
@@ -42,9 +43,12 @@ const chargersQuery = (near: Point | null) =>
     staleTime: HOUR,
   });
 
-/** Puts the map's chargers on the phone, before the day that it has no connection. */
-export const keepChargers = (near: Point): Promise<void> =>
-  queryClient.prefetchQuery(chargersQuery(near));
+/** Puts the chargers and their credit on the phone, before the day that it has no connection. */
+export const keepChargers = (near: Point): Promise<unknown> =>
+  Promise.all([
+    queryClient.prefetchQuery(chargersQuery(near)),
+    queryClient.prefetchQuery(mapQuery),
+  ]);
 
 export const useChargers = (near: Point | null): UseQueryResult<Charger[]> =>
   useQuery(chargersQuery(near));

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { keepChargers } from "api/places";
 import { useTrip, useTripUpdates } from "api/trips";
 import { useGarage } from "api/vehicles";
@@ -15,10 +15,11 @@ export function TripWatcher(): null {
   usePhoneFixes(trip);
   useScreenAwake(trip?.status === "running" && trip.frame !== null);
 
-  const { data: garage } = useGarage();
-  useEffect(() => {
-    const near = garage?.map(({ state }) => pointOf(state)).find(Boolean);
-    if (near) void keepChargers(near);
-  }, [garage]);
+  const near = useGarage()
+    .data?.map(({ state }) => pointOf(state))
+    .find(Boolean);
+  const keep = useEffectEvent(() => near && keepChargers(near));
+  const isLocated = Boolean(near);
+  useEffect(() => void keep(), [isLocated]);
   return null;
 }

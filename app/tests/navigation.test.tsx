@@ -3,7 +3,9 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as KeepAwake from "expo-keep-awake";
 import * as Speech from "expo-speech";
 import { Linking, Platform } from "react-native";
+import { queryClient } from "api/cache";
 import { navigationRef } from "routes/links";
+import { locator } from "utils/locator";
 import { expectText, openApp, startWorld, tap } from "./support/app";
 import { movePhone, phone } from "./support/phone";
 import { importRemote } from "./support/remote";
@@ -66,9 +68,14 @@ test("an alert starts guidance with no preview, once the phone knows where it is
   const { LANDMARKS, world, owner, report, at } = await scooterInTown();
   await report({ event: "collision" });
   const [alert] = (await owner.read(`${at}/alerts`)).items;
+  let answer;
+  jest.spyOn(locator, "ask").mockImplementationOnce(() => new Promise((done) => (answer = done)));
   await openApp(world, owner);
   act(() => navigationRef.navigate("Navigation", { alertId: alert.id, startNow: true }));
   await expectText("start-trip", "Finding your position");
+  await waitFor(() => expect(locator.ask).toHaveBeenCalledTimes(1));
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  answer((phone.permissions.location = "granted"));
   await waitFor(() => expect(phone.positionWatchers.size).toBe(1));
 
   act(() => movePhone(movedBy(LANDMARKS.home, { east: 300, north: 0 })));

@@ -56,7 +56,7 @@ export function RidingMap({ trip }: { trip: Trip }): ReactNode {
         heading={position && { point: position, degrees: position.headingDeg }}
         style={StyleSheet.absoluteFill}
       />
-      <SpeedLimit />
+      {trip.mode === "ride" && <SpeedLimit />}
     </View>
   );
 }

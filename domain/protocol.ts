@@ -13,7 +13,7 @@ export type Downlink = (typeof DOWNLINKS)[number];
 export const topicOf = (deviceId: string, channel: Uplink | Downlink): string =>
   `vehicles/${deviceId}/${channel}`;
 
-/** `counter` and `seq` follow the clock, so they keep rising after an old backup is restored. */
+/** Counters follow the clock, so they keep rising after an old backup is restored. */
 export const nextInSequence = (last: number, now: number): number => Math.max(last + 1, now);
 
 /** A word as firmware writes it: in any case, with stray spaces. */

@@ -1,12 +1,12 @@
-import { isIPv6, type AddressInfo } from "node:net";
 import type { Clock } from "@svr/domain/time";
-import { pino } from "pino";
 import { createMqttCloud } from "./cloud/mqtt-cloud";
 import { openBus } from "./events/bus";
 import type { Services } from "./feature";
 import { createFeatures } from "./features";
 import { createHttp, type HttpOptions } from "./http/http";
+import { createLog } from "./log";
 import { openMaps } from "./maps/maps";
+import { explainingPort, LISTEN_BACKLOG, readTls, refusePlainText, urlOf } from "./network";
 import type { Settings } from "./settings";
 import { openStore } from "./store/store";
 import { transactor } from "./store/transaction";
@@ -27,29 +27,27 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-function urlOf(scheme: string, host: string, port: number): string {
-  const reachable = host === "0.0.0.0" || host === "::" ? "127.0.0.1" : host;
-  return `${scheme}://${isIPv6(reachable) ? `[${reachable}]` : reachable}:${port}`;
-}
-
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { settings, clock } = options;
-  const log = pino({ level: settings.logLevel });
+  // The demo has no real vehicle to lose, and must reach a phone on the local network.
+  if (!options.demo) refusePlainText(settings);
+  const tls = readTls(settings);
+  const log = createLog(settings.logLevel);
   const closers: (() => unknown)[] = [];
   const close = async (): Promise<void> => {
     while (closers.length > 0) await closers.pop()?.();
   };
 
   try {
-    const store = await openStore(settings);
+    const store = await openStore(settings, { asServer: true });
     closers.push(() => store.close());
-    const bus = await openBus(log);
+    const bus = await openBus(settings, log);
     closers.push(() => bus.close());
     const maps = openMaps({ dataDir: settings.dataDir, clock, log });
     closers.push(() => maps.close());
 
     let url = "";
-    const cloud = createMqttCloud(settings, bus, log);
+    const cloud = createMqttCloud({ settings, tls, bus, log });
     const services: Services = {
       settings,
       clock,
@@ -66,20 +64,22 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     // Units connect first, so that an answer from /health means that both ports are open.
     const intake = createIntake(services, features);
     closers.push(intake.drain, () => cloud.close());
-    const mqttPort = await cloud.listen({
+    const mqttUrl = await cloud.listen({
       admits: (deviceId, secret) => isDeviceSecret(store.db, deviceId, secret),
       receive: intake.receive,
     });
 
-    const http = await createHttp(services, features, options);
-    closers.push(() => http.close());
-    closers.push(() => Promise.all(features.map((feature) => feature.close?.())));
-    await http.listen({ host: settings.host, port: settings.port });
-    url = urlOf("http", settings.host, (http.server.address() as AddressInfo).port);
+    const http = await createHttp(services, features, tls, options);
+    closers.push(() =>
+      Promise.all([http.close(), ...features.map((feature) => feature.close?.())]),
+    );
+    const { host, port } = settings;
+    await explainingPort("PORT", http.listen({ host, port, backlog: LISTEN_BACKLOG }));
+    url = urlOf("http", http.server, host, tls);
 
     const sweeps = features.flatMap((feature) => feature.sweeps ?? []);
     closers.push(startSweeps(services, sweeps));
-    return { url, mqttUrl: urlOf("mqtt", settings.host, mqttPort), services, close };
+    return { url, mqttUrl, services, close };
   } catch (error) {
     await close();
     throw error;

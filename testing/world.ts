@@ -28,6 +28,7 @@ export async function startWorld({ running, start, webRoot, demo, prepare, env }
     PORT: "0",
     MQTT_PORT: "0",
     LOG_LEVEL: process.env.LOG_LEVEL ?? "error",
+    CALLS_PER_MINUTE: "10000000",
     ...store.env,
     ...env,
   });

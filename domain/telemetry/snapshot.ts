@@ -1,4 +1,5 @@
 import { COMMAND_TIMEOUT_MS, type CommandType, type GuardedState } from "../commands";
+import { nextInSequence } from "../protocol";
 import type { EngineState, PowerState } from "../vehicles";
 import { fixIn, NOWHERE, pinOf, withFix, type Fix, type Whereabouts } from "./position";
 import type { Report, VehicleEvent } from "./report";
@@ -81,7 +82,7 @@ export function applyReport(before: Snapshot, report: Report, at: number): Readi
   const believedPct = batteryDoubted ? null : batteryPct;
   const after: Snapshot = {
     ...before,
-    revision: before.revision + 1,
+    revision: nextInSequence(before.revision, at),
     reportedAt: at,
     batteryPct: believedPct ?? before.batteryPct,
     batteryDoubted,
@@ -128,7 +129,8 @@ function effectOf(type: CommandType, before: Snapshot, at: number): Partial<Snap
 
 /** Applies a command that the unit confirmed at `at`. */
 export function applyCommand(before: Snapshot, type: CommandType, at: number): Snapshot {
-  const after = { ...before, ...effectOf(type, before, at), revision: before.revision + 1 };
+  const revision = nextInSequence(before.revision, at);
+  const after = { ...before, ...effectOf(type, before, at), revision };
   return { ...after, riderId: riderAfter(before, after, at) };
 }
 

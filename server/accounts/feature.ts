@@ -12,6 +12,7 @@ import type { Feature, Services } from "../feature";
 import { NO_CONTENT, PUBLIC } from "../http/api";
 import { confirmReset, requestReset } from "./password-reset";
 import { signIn, signOut, signUp } from "./sessions";
+import { inSlowLane } from "./slow-lane";
 import { changeUser } from "./users";
 
 export function accountsFeature(services: Services): Feature {
@@ -72,7 +73,7 @@ export function accountsFeature(services: Services): Feature {
           },
         },
         async ({ body }, reply) => {
-          await requestReset(services, body.email);
+          await inSlowLane(() => requestReset(services, body.email));
           return reply.code(204).send();
         },
       );

@@ -8,6 +8,7 @@ import { digestOf, randomSecret } from "../secrets";
 import { countAttempt } from "./attempts";
 import { hashPassword } from "./passwords";
 import { signOut } from "./sessions";
+import { inSlowLane } from "./slow-lane";
 import { findUserByEmail } from "./users";
 
 const LINK_LIFE_MS = HOUR;
@@ -45,7 +46,7 @@ export async function confirmReset(
   { transact }: Services,
   { token, password }: { token: string; password: string },
 ): Promise<void> {
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await inSlowLane(() => hashPassword(password));
   await transact(async (tx) => {
     const reset = await tx.db
       .deleteFrom("passwordResets")

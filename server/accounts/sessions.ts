@@ -9,6 +9,7 @@ import type { UserRow } from "../store/tables";
 import type { Tx } from "../store/transaction";
 import { countAttempt } from "./attempts";
 import { hashPassword, isPassword } from "./passwords";
+import { inSlowLane } from "./slow-lane";
 import { findUserByEmail, userView } from "./users";
 
 // The tight limit is for one address, so that a stranger's guesses do not lock the owner out.
@@ -25,7 +26,7 @@ async function openSession(tx: Tx, user: UserRow): Promise<Session> {
 }
 
 export async function signUp({ transact }: Services, form: SignUp): Promise<Session> {
-  const passwordHash = await hashPassword(form.password);
+  const passwordHash = await inSlowLane(() => hashPassword(form.password));
   return transact(async (tx) => {
     const user = await tx.db
       .insertInto("users")
@@ -48,8 +49,7 @@ export async function signUp({ transact }: Services, form: SignUp): Promise<Sess
   });
 }
 
-/** The account, if the password is right. Failures are throttled. */
-export async function checkCredentials(
+async function judgeAttempt(
   services: Services,
   { email, password }: SignIn,
   fromAddress: string,
@@ -63,6 +63,10 @@ export async function checkCredentials(
   await forgive();
   return user;
 }
+
+/** The account, if the password is right. Failures are throttled. */
+export const checkCredentials: typeof judgeAttempt = (...attempt) =>
+  inSlowLane(() => judgeAttempt(...attempt));
 
 export async function signIn(
   services: Services,
@@ -86,6 +90,11 @@ export async function signOut(tx: Tx, userId: string, tokenDigest: string | null
   const all = tx.db.deleteFrom("sessions").where("userId", "=", userId);
   await (tokenDigest ? all.where("tokenDigest", "=", tokenDigest) : all).execute();
   tx.publish("user", userId, { kind: "signed_out", tokenDigest });
+}
+
+export async function hasSession(db: Db, tokenDigest: string): Promise<boolean> {
+  const session = db.selectFrom("sessions").select("userId").where("tokenDigest", "=", tokenDigest);
+  return (await session.executeTakeFirst()) !== undefined;
 }
 
 export async function authenticate(

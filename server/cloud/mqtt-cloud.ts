@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { createServer, type AddressInfo, type Socket } from "node:net";
+import { createServer, type Socket } from "node:net";
+import { createServer as createTlsServer } from "node:tls";
 import {
   DOWNLINKS,
   MAX_PACKET_BYTES,
@@ -12,11 +13,15 @@ import {
 import { Aedes, type AuthenticateError, type Client, type PublishPacket } from "aedes";
 import type { Logger } from "pino";
 import type { Bus } from "../events/bus";
+import { explainingPort, LISTEN_BACKLOG, urlOf, type Tls } from "../network";
 import type { Settings } from "../settings";
+import { outageIn } from "../store/outage";
 import { packetLimit } from "./packet-limit";
 import type { UnitGate, VehicleCloud } from "./vehicle-cloud";
 
 const CONNECT_WITHIN_MS = 10_000;
+/** Finds the dead links of units that asked for no MQTT keep-alive. */
+const PROBE_AFTER_MS = 600_000;
 const CONNACK = { unavailable: 3, wrongCredentials: 4 };
 const QUOTED_TOPIC_LENGTH = 200;
 
@@ -33,8 +38,22 @@ function explain(client: Client, error: UnitError, done?: () => void): void {
   deliver(client, "errors", JSON.stringify(error), done);
 }
 
+/** MQTT 3.1.1 can refuse a publish only by closing the connection, which an error does. */
+async function refuse(client: Client, topic: string, message: string): Promise<never> {
+  const error = { topic: topic.slice(0, QUOTED_TOPIC_LENGTH), message };
+  await new Promise<void>((resolve) => explain(client, error, resolve));
+  throw new Error(message);
+}
+
+interface CloudOptions {
+  settings: Settings;
+  tls: Tls | null;
+  bus: Bus;
+  log: Logger;
+}
+
 /** The vehicle cloud as an MQTT broker in this process. Instances reach each other's units by bus. */
-export function createMqttCloud(settings: Settings, bus: Bus, log: Logger): VehicleCloud {
+export function createMqttCloud({ settings, tls, bus, log }: CloudOptions): VehicleCloud {
   const sockets = new Set<Socket>();
   const hasSpoken = new WeakSet<Client>();
   const overLimit = new WeakSet<Client>();
@@ -59,18 +78,17 @@ export function createMqttCloud(settings: Settings, bus: Bus, log: Logger): Vehi
     packet.retain = false;
     const channel = UPLINKS.find((name) => topic === topicOf(client.id, name));
     if (!channel) {
-      // MQTT 3.1.1 can refuse a publish only by closing the connection.
-      const message = `a unit may publish only on vehicles/${client.id}/{${UPLINKS.join(",")}}`;
-      const error = { topic: topic.slice(0, QUOTED_TOPIC_LENGTH), message };
-      await new Promise<void>((resolve) => explain(client, error, resolve));
-      throw new Error(message);
+      const allowed = `vehicles/${client.id}/{${UPLINKS.join(",")}}`;
+      return refuse(client, topic, `a unit may publish only on ${allowed}`);
     }
     const skippedHello = !hasSpoken.has(client) && channel !== "hello";
     hasSpoken.add(client);
     const [, faults] = await Promise.all([
       skippedHello && gate.receive(client.id, "hello", null),
       gate.receive(client.id, channel, packet.payload as Buffer),
-    ]);
+    ]).catch((error: unknown) =>
+      refuse(client, topic, `not stored; keep it and resend. ${outageIn(error) ?? ""}`.trim()),
+    );
     if (faults.length > 0) explain(client, { topic, message: faults.join("; ") });
   }
 
@@ -87,7 +105,7 @@ export function createMqttCloud(settings: Settings, bus: Bus, log: Logger): Vehi
       admit(client, password).then(
         (isAdmitted) => done(isAdmitted ? null : refused, isAdmitted),
         (error: unknown) => {
-          log.error({ err: error }, "could not check a unit's secret");
+          if (!outageIn(error)) log.error({ err: error }, "could not check a unit's secret");
           done(connackError(CONNACK.unavailable), false);
         },
       );
@@ -109,7 +127,6 @@ export function createMqttCloud(settings: Settings, bus: Bus, log: Logger): Vehi
   function accept(socket: Socket): void {
     const client = broker.handle(socket);
     const fits = packetLimit(MAX_PACKET_BYTES);
-    sockets.add(socket.once("close", () => sockets.delete(socket)));
     socket.on("data", function checkSize(chunk: Buffer) {
       if (fits(chunk)) return;
       socket.off("data", checkSize);
@@ -122,14 +139,22 @@ export function createMqttCloud(settings: Settings, bus: Bus, log: Logger): Vehi
   }
 
   // Without TCP_NODELAY, a command's round trip waits tens of milliseconds on delayed acks.
-  const server = createServer({ noDelay: true }, accept);
+  const tcp = { noDelay: true, keepAlive: true, keepAliveInitialDelay: PROBE_AFTER_MS };
+  const server = tls
+    ? createTlsServer({ ...tcp, ...tls, handshakeTimeout: CONNECT_WITHIN_MS }, accept)
+    : createServer(tcp, accept);
+  server.on("tlsClientError", (_, socket: Socket) => socket.destroy());
+  server.on("connection", (socket: Socket) => {
+    sockets.add(socket.once("close", () => sockets.delete(socket)));
+  });
 
   return {
     async listen(unitGate) {
       gate = unitGate;
       await broker.listen();
-      await once(server.listen(settings.mqttPort, settings.host), "listening");
-      return (server.address() as AddressInfo).port;
+      server.listen(settings.mqttPort, settings.host, LISTEN_BACKLOG);
+      await explainingPort("MQTT_PORT", once(server, "listening"));
+      return urlOf("mqtt", server, settings.host, tls);
     },
     send: (deviceId, channel, payload) =>
       bus.publish("unit", deviceId, { kind: "send", channel, payload: JSON.stringify(payload) }),

@@ -12,8 +12,8 @@ export interface UnitGate {
 
 /** How the server reaches units. A maker's own cloud can stand behind it in place of MQTT. */
 export interface VehicleCloud {
-  /** Starts taking units in, and gives the port. */
-  listen(gate: UnitGate): Promise<number>;
+  /** Starts taking units in, and gives the address that they connect to. */
+  listen(gate: UnitGate): Promise<string>;
   /** Sends at most once, and only if the unit is connected now. */
   send(deviceId: string, channel: Downlink, payload: object): void;
   disconnect(deviceId: string): void;

@@ -11,6 +11,7 @@ import { nextInSequence, type UnitCommand } from "@svr/domain/protocol";
 import { toIso } from "@svr/domain/time";
 import { recordAudit } from "../audit/record";
 import type { Services } from "../feature";
+import { requireWholeBus } from "../http/availability";
 import { ProblemError } from "../problem";
 import { newId } from "../store/ids";
 import type { CommandRow } from "../store/tables";
@@ -99,6 +100,7 @@ async function decide(services: Services, tx: Tx, tap: Tap): Promise<CommandRow 
 
 /** Authorises, guards, stores and sends a command, once. */
 export async function sendCommand(services: Services, tap: Tap): Promise<Command> {
+  requireWholeBus(services.bus);
   const outcome = await services.transact((tx) => decide(services, tx, tap));
   if (outcome instanceof ProblemError) throw outcome;
   return commandView(outcome);

@@ -1,9 +1,11 @@
 import type { Cancel } from "@svr/domain/time";
-import mqemitter, { type Message } from "mqemitter";
 import type { Logger } from "pino";
+import type { Settings } from "../settings";
 import type { Notices } from "./notices";
+import { openRedisBridge } from "./redis-bridge";
 
 type Channel = keyof Notices;
+type Listener = (notice: never) => void;
 
 export type Publish = <Name extends Channel>(
   channel: Name,
@@ -19,26 +21,52 @@ export interface Bus {
     id: string,
     listener: (notice: Notices[Name]) => void,
   ): Promise<Cancel>;
-  close(): Promise<void>;
+  /** False while notices cannot pass between instances. */
+  isWhole(): boolean;
+  onBreak(listener: () => void): void;
+  close(): void;
 }
 
-export async function openBus(log: Logger): Promise<Bus> {
-  const emitter = mqemitter();
+/** Listeners in this process hear a notice at once, and those on other instances through Redis. */
+export async function openBus(settings: Settings, log: Logger): Promise<Bus> {
+  const listeners = new Map<string, Set<Listener>>();
+  const breakListeners: (() => void)[] = [];
+
+  function tell(topic: string, notice: unknown): void {
+    for (const listener of [...(listeners.get(topic) ?? [])]) {
+      try {
+        listener(notice as never);
+      } catch (error) {
+        log.error({ err: error, topic }, "a bus listener failed");
+      }
+    }
+  }
+
+  const bridge = await openRedisBridge(settings, log, {
+    topics: () => [...listeners.keys()],
+    tell,
+    broke: () => breakListeners.forEach((listener) => listener()),
+  });
+
   return {
-    publish: (channel, id, notice) => emitter.emit({ topic: `${channel}/${id}`, notice }),
-    subscribe(channel, id, listener) {
-      const topic = `${channel}/${id}`;
-      const notify = (message: Message, done: () => void): void => {
-        try {
-          listener(message.notice);
-        } catch (error) {
-          log.error({ err: error, channel }, "a bus listener failed");
-        }
-        done();
-      };
-      const cancel = (): void => void emitter.removeListener(topic, notify);
-      return new Promise((resolve) => emitter.on(topic, notify, () => resolve(cancel)));
+    publish(channel, id, notice) {
+      bridge?.publish(`${channel}/${id}`, notice);
+      tell(`${channel}/${id}`, notice);
     },
-    close: () => new Promise((resolve) => emitter.close(resolve)),
+    async subscribe(channel, id, listener) {
+      const topic = `${channel}/${id}`;
+      const own: Listener = (notice) => listener(notice);
+      const others = listeners.get(topic) ?? new Set();
+      listeners.set(topic, others.add(own));
+      await bridge?.subscribe(topic);
+      return () => {
+        if (!others.delete(own) || others.size > 0) return;
+        listeners.delete(topic);
+        bridge?.unsubscribe(topic);
+      };
+    },
+    isWhole: () => bridge?.isUp() ?? true,
+    onBreak: (listener) => void breakListeners.push(listener),
+    close: () => bridge?.close(),
   };
 }

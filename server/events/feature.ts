@@ -2,6 +2,7 @@ import { PassThrough } from "node:stream";
 import { STREAM_HEARTBEAT_MS } from "@svr/domain/events";
 import { SECOND } from "@svr/domain/time";
 import type { Feature, Services } from "../feature";
+import { requireWholeBus } from "../http/availability";
 import { ProblemError } from "../problem";
 import type { UserEvent } from "./notices";
 import { relayNotices } from "./relay";
@@ -18,6 +19,7 @@ export function eventsFeature(services: Services, features: readonly Feature[]):
   const streamsByUser = new Map<string, Set<PassThrough>>();
 
   function openStream(userId: string): PassThrough {
+    requireWholeBus(services.bus);
     const streams = streamsByUser.get(userId) ?? new Set();
     if (streams.size >= MAX_STREAMS_PER_USER) {
       const detail = `An account can have ${MAX_STREAMS_PER_USER} event streams open.`;
@@ -29,6 +31,11 @@ export function eventsFeature(services: Services, features: readonly Feature[]):
       if (streams.delete(stream) && streams.size === 0) streamsByUser.delete(userId);
     });
   }
+
+  function cutAll(): void {
+    for (const streams of streamsByUser.values()) for (const stream of streams) stream.end();
+  }
+  services.bus.onBreak(cutAll);
 
   return {
     sweeps: [{ everyMs: SECOND, run: () => relayNotices(services.db, services.bus.publish) }],
@@ -63,8 +70,6 @@ export function eventsFeature(services: Services, features: readonly Feature[]):
         return reply.type("text/event-stream").header("x-accel-buffering", "no").send(stream);
       });
     },
-    close() {
-      for (const streams of streamsByUser.values()) for (const stream of streams) stream.end();
-    },
+    close: cutAll,
   };
 }

@@ -1,9 +1,12 @@
 import { allows, decideAccess } from "@svr/domain/access";
-import type { Cancel } from "@svr/domain/time";
+import { SECOND, type Cancel } from "@svr/domain/time";
+import { hasSession } from "../accounts/sessions";
 import type { Services } from "../feature";
 import { stakesOf, type Stake } from "../vehicles/access";
 import { stateView } from "../vehicles/views";
 import type { Notices, UserEvent } from "./notices";
+
+const RECHECK_EVERY_MS = 30 * SECOND;
 
 export interface FeedReader {
   userId: string;
@@ -70,8 +73,16 @@ export async function openUserFeed(services: Services, reader: FeedReader): Prom
   }
 
   const leaveUser = await bus.subscribe("user", userId, (notice) => inTurn(() => onUser(notice)));
-  await inTurn(followVehicles);
+  // The bus may lose a notice, or it may have come before we listened. The store cannot.
+  const recheck = (): Promise<void> =>
+    inTurn(async () => {
+      await followVehicles();
+      if (!(await hasSession(db, reader.tokenDigest))) reader.end();
+    });
+  const stopRechecks = clock.every(RECHECK_EVERY_MS, recheck);
+  await recheck();
   return () => {
+    stopRechecks();
     isOpen = false;
     leaveUser();
     void inTurn(followVehicles);

@@ -1,6 +1,7 @@
 import type { Problem, ProblemCode } from "@svr/domain/problems";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { ProblemError } from "../problem";
+import { outageIn } from "../store/outage";
 
 const CODE_BY_STATUS: Record<number, ProblemCode> = {
   404: "not_found",
@@ -20,6 +21,8 @@ function problemOf(error: FastifyError | ProblemError): Problem {
       .join("; ");
     return new ProblemError("invalid_request", { detail }).problem;
   }
+  const outage = outageIn(error);
+  if (outage) return new ProblemError("unavailable", { detail: outage }).problem;
   const status = error.statusCode ?? 500;
   if (status >= 500) return new ProblemError("server_error").problem;
   const code = CODE_BY_STATUS[status] ?? "invalid_request";
@@ -32,7 +35,7 @@ export function sendProblem(
   reply: FastifyReply,
 ): void {
   const problem = problemOf(error);
-  if (problem.code === "server_error") {
+  if (problem.status >= 500 && !(error instanceof ProblemError)) {
     request.log.error({ err: error, route: request.routeOptions.url }, "a call failed");
   }
   if (problem.status === 401) reply.header("www-authenticate", "Bearer");

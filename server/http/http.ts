@@ -2,7 +2,7 @@ import helmet from "@fastify/helmet";
 import swagger from "@fastify/swagger";
 import { problemSchema } from "@svr/domain/problems";
 import { API_PREFIX } from "@svr/domain/server-info";
-import { SERVER_TIME_HEADER } from "@svr/domain/time";
+import { SECOND, SERVER_TIME_HEADER } from "@svr/domain/time";
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from "fastify";
 import {
   jsonSchemaTransform,
@@ -10,14 +10,17 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from "fastify-type-provider-zod";
-import { authenticate } from "../accounts/sessions";
 import type { Feature, Services } from "../feature";
+import type { Tls } from "../network";
 import type { Api } from "./api";
 import { sendProblem } from "./errors";
+import { guardCalls } from "./gate";
+import { finishCallsOnClose } from "./graceful-stop";
 import { addInfoRoutes, type Demo } from "./info-routes";
 import { serveWebApp } from "./web-app";
 
 const MAX_BODY_BYTES = 64 * 1024;
+const SEND_WITHIN_MS = 30 * SECOND;
 
 export interface HttpOptions {
   /** The folder of the built web app. */
@@ -28,16 +31,22 @@ export interface HttpOptions {
 export async function createHttp(
   services: Services,
   features: readonly Feature[],
+  tls: Tls | null,
   { webRoot, demo }: HttpOptions,
 ): Promise<FastifyInstance> {
   const http = fastify({
     loggerInstance: services.log as FastifyBaseLogger,
     // Paths hold reset tokens and invite codes.
     logController: new LogController({ disableRequestLogging: true }),
+    ...(tls && { https: tls }),
+    // Only the proxy's own entry is believed: a client can write the ones before it.
+    trustProxy: services.settings.behindProxy && ((_, hop) => hop === 0),
+    requestTimeout: SEND_WITHIN_MS,
     bodyLimit: MAX_BODY_BYTES,
     forceCloseConnections: true,
     frameworkErrors: sendProblem,
   });
+  finishCallsOnClose(http);
   http.setValidatorCompiler(validatorCompiler);
   http.setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(sendProblem);
@@ -81,12 +90,7 @@ export async function createHttp(
 
   await http.register(
     async (api: Api) => {
-      api.decorateRequest("user");
-      api.decorateRequest("tokenDigest", "");
-      api.addHook("onRequest", async (request) => {
-        if (request.routeOptions.schema?.security?.length === 0) return;
-        Object.assign(request, await authenticate(services.db, request.headers.authorization));
-      });
+      await guardCalls(api, services);
       api.addHook("onSend", async (_, reply) => {
         reply.header(SERVER_TIME_HEADER, services.clock.now()).header("cache-control", "no-store");
       });

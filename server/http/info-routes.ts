@@ -1,32 +1,43 @@
 import { PRODUCT, serverInfoSchema, type ServerInfo } from "@svr/domain/server-info";
 import { z } from "zod";
 import type { Services } from "../feature";
+import { isLoopback } from "../network";
 import { PUBLIC, type Api } from "./api";
+import { requireWholeBus } from "./availability";
 
 export type Demo = NonNullable<ServerInfo["demo"]>;
 
-const isLoopback = (address: string): boolean => /^(::1$|(::ffff:)?127\.)/.test(address);
-
-export function addInfoRoutes(api: Api, { settings }: Services, demo: Demo | undefined): void {
+export function addInfoRoutes(
+  api: Api,
+  { settings, db, bus }: Services,
+  demo: Demo | undefined,
+): void {
   api.get(
     "/health",
     {
       schema: {
         ...PUBLIC,
-        summary: "Answers once HTTP and MQTT both accept connections",
+        summary: "200 while HTTP and MQTT accept connections and the store answers",
         response: { 200: z.object({ status: z.literal("ok") }) },
       },
     },
-    () => ({ status: "ok" as const }),
+    async () => {
+      requireWholeBus(bus);
+      await db.selectFrom("auditHorizon").select("at").execute();
+      return { status: "ok" as const };
+    },
   );
 
   api.get(
     "/server",
     { schema: { ...PUBLIC, summary: "What this server is", response: { 200: serverInfoSchema } } },
-    (request): ServerInfo => ({
+    ({ ip, hostname }): ServerInfo => ({
       product: PRODUCT,
       mail: settings.smtpUrl !== undefined,
-      demo: demo ? { ...demo, password: isLoopback(request.ip) ? demo.password : null } : null,
+      // The name is checked too, as a web page can point a name of its own at loopback.
+      demo: demo
+        ? { ...demo, password: isLoopback(ip) && isLoopback(hostname) ? demo.password : null }
+        : null,
     }),
   );
 

@@ -1,4 +1,4 @@
-import { Migrator, type Kysely } from "kysely";
+import { Migrator, sql, type Kysely } from "kysely";
 import { createAccounts } from "./migrations/001-accounts";
 import { createVehicles } from "./migrations/002-vehicles";
 import { createAudit } from "./migrations/003-audit";
@@ -18,6 +18,11 @@ const MIGRATIONS: Record<string, Migrate> = {
   "006-alerts": createAlerts,
 };
 
+export function refuseNewerStore(applied: string[]): void {
+  if (applied.every((name) => name in MIGRATIONS)) return;
+  throw new Error("This store is from a newer release. Upgrade the program to open it.");
+}
+
 export async function migrate(db: Kysely<Tables>, engine: Engine): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, up]) => [
@@ -27,5 +32,10 @@ export async function migrate(db: Kysely<Tables>, engine: Engine): Promise<void>
   );
   const provider = { getMigrations: async () => migrations };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw error;
+  if (!error) return;
+  const applied = await sql<{ name: string }>`select name from kysely_migration`
+    .execute(db)
+    .catch(() => null);
+  refuseNewerStore(applied?.rows.map(({ name }) => name) ?? []);
+  throw error;
 }

@@ -1,6 +1,16 @@
+import path from "node:path";
 import Database from "better-sqlite3";
-import { SqliteDialect, type Dialect, type SqliteStatement } from "kysely";
+import { SqliteAdapter, SqliteDialect, type Dialect, type SqliteStatement } from "kysely";
 import { LRUCache } from "lru-cache";
+
+export const embeddedStoreFile = (dataDir: string): string => path.join(dataDir, "store.sqlite");
+
+/** SQLite can roll a change of tables back, so a crash in mid-migration need leave no trace. */
+class AtomicMigrations extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
 
 export function sqliteDialect(file: string): Dialect {
   const database = new Database(file);
@@ -13,7 +23,7 @@ export function sqliteDialect(file: string): Dialect {
     // Taking the write lock first makes us wait for another process, such as `device add`, not fail.
     memoMethod: (sql) => database.prepare(sql === "begin" ? "begin immediate" : sql),
   });
-  return new SqliteDialect({
+  const dialect = new SqliteDialect({
     database: {
       prepare: (sql) => statements.memo(sql),
       close: () => database.close(),
@@ -22,4 +32,18 @@ export function sqliteDialect(file: string): Dialect {
       },
     },
   });
+  return Object.assign(dialect, { createAdapter: () => new AtomicMigrations() });
+}
+
+/** Keeps a second server, or a restore, out. The system drops the lock however the process ends. */
+export function claimEmbeddedStore(dataDir: string): () => void {
+  const lock = new Database(path.join(dataDir, "server.lock"), { timeout: 0 });
+  try {
+    lock.exec("pragma journal_mode = memory; begin exclusive");
+  } catch (error) {
+    lock.close();
+    if ((error as { code?: string }).code !== "SQLITE_BUSY") throw error;
+    throw new Error(`A server is already running on ${dataDir}. Stop it first.`, { cause: error });
+  }
+  return () => void lock.close();
 }

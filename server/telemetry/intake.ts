@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import type { UnitGate } from "../cloud/vehicle-cloud";
 import type { Feature, Services } from "../feature";
+import { outageIn } from "../store/outage";
 import { storeBatch, type Arrival, type Batch } from "./batch";
 import { parseMessage } from "./messages";
 
@@ -43,12 +44,13 @@ export function createIntake(services: Services, features: readonly Feature[]): 
       for (const item of items) item.stored(faults.get(item));
     } catch (error) {
       // Tried one by one, a unit whose data breaks the batch cannot hold back the others.
-      if (batch.size > 1) {
+      if (batch.size > 1 && !outageIn(error)) {
         for (const entry of batch) await commit(new Map([entry]));
         return;
       }
+      const [deviceId] = batch.keys();
+      services.log.error({ err: error, deviceId }, "could not store messages; units will resend");
       for (const [deviceId, failed] of batch) {
-        services.log.error({ err: error, deviceId }, "could not store a unit's messages");
         // What came after must wait for the resend too, or it would be stored out of order.
         for (const item of [...failed, ...(waiting.get(deviceId) ?? [])]) item.failed(error);
         waiting.delete(deviceId);

@@ -1,0 +1,84 @@
+import { execFileSync, spawn } from "node:child_process";
+import { once } from "node:events";
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
+import { createServer } from "node:net";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { until } from "./until.ts";
+
+// Debian keeps PostgreSQL's server programs off the PATH.
+const DEBIAN = "/usr/lib/postgresql";
+const folders = [
+  ...process.env.PATH.split(path.delimiter),
+  ...(existsSync(DEBIAN) ? readdirSync(DEBIAN).map((name) => `${DEBIAN}/${name}/bin`) : []),
+];
+const find = (program) => folders.map((folder) => path.join(folder, program)).find(existsSync);
+
+export const hasDaemons = ["initdb", "postgres", "redis-server"].every(find);
+
+export async function freePort() {
+  const server = createServer().listen(0, "127.0.0.1");
+  await once(server, "listening");
+  const { port } = server.address();
+  await once(server.close(), "close");
+  return port;
+}
+
+/** A server program of the test's own, which it can stop and start again on the same port. */
+async function daemon({ program, args, options, ready, stopSignal, folder }) {
+  let child;
+  const control = {
+    async start() {
+      let output = "";
+      child = spawn(find(program), args, options);
+      for (const stream of [child.stdout, child.stderr]) {
+        stream.on("data", (chunk) => (output = output.slice(-2000) + chunk));
+      }
+      await until(() => ready.test(output) || child.exitCode !== null, 60_000);
+      if (child.exitCode !== null) throw new Error(`${program} did not start: ${output}`);
+    },
+    async stop() {
+      if (child.kill(stopSignal)) await once(child, "exit");
+    },
+    async close() {
+      await control.stop();
+      if (folder) rmSync(folder, { recursive: true, force: true });
+    },
+  };
+  await control.start();
+  return control;
+}
+
+export async function startPostgres({ durable = false } = {}) {
+  const folder = mkdtempSync(path.join(tmpdir(), "svr-postgres-"));
+  const options = { cwd: folder, env: { ...process.env, LC_ALL: "C" } };
+  if (process.getuid?.() === 0) {
+    // PostgreSQL refuses to run as root.
+    const id = (flag) => Number(execFileSync("id", [flag, "nobody"]));
+    Object.assign(options, { uid: id("-u"), gid: id("-g") });
+    chownSync(folder, options.uid, options.gid);
+  }
+  const setUp = ["-D", folder, "-U", "postgres", "-A", "trust", "-E", "UTF8", "--no-sync"];
+  execFileSync(find("initdb"), setUp, { ...options, stdio: "pipe" });
+  const port = await freePort();
+  const control = await daemon({
+    program: "postgres",
+    args: ["-D", folder, "-h", "127.0.0.1", "-p", port, "-k", "", "-N", 300, `--fsync=${durable}`],
+    options,
+    ready: /ready to accept connections/,
+    stopSignal: "SIGQUIT",
+    folder,
+  });
+  return { ...control, url: `postgres://postgres@127.0.0.1:${port}/postgres` };
+}
+
+export async function startRedis() {
+  const port = await freePort();
+  const control = await daemon({
+    program: "redis-server",
+    args: ["--bind", "127.0.0.1", "--port", port, "--save", ""],
+    ready: /Ready to accept connections/,
+    stopSignal: "SIGKILL",
+  });
+  return { ...control, url: `redis://127.0.0.1:${port}` };
+}

@@ -8,7 +8,6 @@ import { useTranslation } from "react-i18next";
 import { useTrip } from "api/trips";
 import { useGuidanceView } from "utils/guidance";
 import { Row } from "./Row";
-import { TripWatcher } from "./TripWatcher";
 
 function summaryOf(view: View): string | null {
   if (view.state === "idle") return null;
@@ -39,10 +38,5 @@ function RunningTrip({ trip }: { trip: Trip }): ReactNode {
 export function TripBanner(): ReactNode {
   const { data: trip } = useTrip();
   const isFocused = useIsFocused();
-  return (
-    <>
-      {isFocused && <TripWatcher />}
-      {isFocused && trip?.status === "running" && <RunningTrip trip={trip} />}
-    </>
-  );
+  return isFocused && trip?.status === "running" && <RunningTrip trip={trip} />;
 }

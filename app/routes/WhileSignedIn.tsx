@@ -4,6 +4,7 @@ import type { Account } from "api/session";
 import { useLiveUpdates } from "api/useLiveUpdates";
 import { AlertWatcher } from "components/AlertWatcher";
 import { PassWatcher } from "components/PassWatcher";
+import { TripWatcher } from "components/TripWatcher";
 import { usePhoneLanguage } from "i18n/setup";
 
 /** What runs behind every screen for as long as someone is signed in. */
@@ -21,6 +22,7 @@ export function WhileSignedIn({ account }: { account: Account }): ReactNode {
     <>
       <PassWatcher />
       <AlertWatcher />
+      <TripWatcher />
     </>
   );
 }

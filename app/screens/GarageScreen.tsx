@@ -8,6 +8,7 @@ import { useGarage } from "api/vehicles";
 import { IconButton } from "components/IconButton";
 import { Notice } from "components/Notice";
 import { NotificationBanner } from "components/NotificationBanner";
+import { UpcomingPasses } from "components/passes/UpcomingPasses";
 import { PillButton } from "components/PillButton";
 import { QueryView } from "components/QueryView";
 import { Screen } from "components/Screen";
@@ -73,6 +74,7 @@ export function GarageScreen({ navigation }: ScreenProps<"Garage">): ReactNode {
           )
         }
       </QueryView>
+      <UpcomingPasses />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import NoPositionIcon from "@material-symbols/svg-400/rounded/wrong_location.svg";
-import { CommonActions, useIsFocused } from "@react-navigation/native";
+import { CommonActions } from "@react-navigation/native";
 import type { Destination } from "@svr/domain/trips";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,7 +12,6 @@ import { Riding } from "components/navigation/Riding";
 import { Notice } from "components/Notice";
 import { QueryView } from "components/QueryView";
 import { Screen } from "components/Screen";
-import { TripWatcher } from "components/TripWatcher";
 import type { ScreenProps } from "types";
 import { goalOf, pointOf, type Goal, type NavigationParams } from "utils/goal";
 
@@ -98,7 +97,6 @@ export function NavigationScreen({ navigation, route }: ScreenProps<"Navigation"
   const goal = goalOf(params);
   return (
     <>
-      {useIsFocused() && <TripWatcher />}
       {params.alertId ? (
         <PlanningForAlert {...props} alertId={params.alertId} />
       ) : goal ? (

@@ -25,7 +25,10 @@ export interface PhonePosition {
 const ACCESS_KEY = ["location-access"];
 
 async function ask(): Promise<void> {
-  queryClient.setQueryData(ACCESS_KEY, await locator.ask());
+  const answer = await locator.ask();
+  // A read that began before the answer would overwrite it.
+  await queryClient.cancelQueries({ queryKey: ACCESS_KEY });
+  queryClient.setQueryData(ACCESS_KEY, answer);
 }
 
 // iOS writes an unknown speed or heading as -1, and a browser as NaN.

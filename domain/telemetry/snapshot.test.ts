@@ -101,7 +101,8 @@ test("the rider is whoever's command started the engine, even if its ack is lost
     "owner",
   ]);
   expect(riders([{ ...running, at: 60_000 }], asked)).toEqual(["owner"]);
-  const underWay = { ...asked, engineState: "running" };
+  expect(riders([running, { ...running, at: 9 * 3_600_000 }], asked)).toEqual(["guest", "owner"]);
+  const underWay = { ...asked, engineState: "running", reportedAt: 0 };
   expect(currentRider(applyCommand(underWay, "ignition_on", 50), "owner")).toBe("owner");
 });
 

@@ -1,6 +1,6 @@
 import { COMMAND_TIMEOUT_MS, type CommandType, type GuardedState } from "../commands";
 import { nextInSequence } from "../protocol";
-import type { EngineState, PowerState } from "../vehicles";
+import { isOnline, type EngineState, type PowerState } from "../vehicles";
 import { fixIn, NOWHERE, pinOf, withFix, type Fix, type Whereabouts } from "./position";
 import type { Report, VehicleEvent } from "./report";
 
@@ -64,7 +64,9 @@ export const currentRider = (snapshot: Snapshot, ownerId: string): string =>
 
 function riderAfter(before: Snapshot, after: Snapshot, at: number): string | null {
   if (after.engineState !== "running") return after.powerState === "on" ? before.riderId : null;
-  if (before.engineState === "running") return before.riderId;
+  // After a silence that no backlog fills, the engine may have been started again by anyone.
+  const lastHeardAt = Math.max(before.reportedAt ?? 0, before.engineSetAt);
+  if (before.engineState === "running" && isOnline(lastHeardAt, at)) return before.riderId;
   const { starter } = before;
   return starter && Math.abs(at - starter.at) <= COMMAND_TIMEOUT_MS ? starter.userId : null;
 }

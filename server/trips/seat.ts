@@ -1,4 +1,5 @@
 import { allows } from "@svr/domain/access";
+import { mirrorRefusal } from "@svr/domain/mirroring";
 import { currentRider } from "@svr/domain/telemetry/snapshot";
 import type { MirrorReason } from "@svr/domain/trips";
 import { isOnline } from "@svr/domain/vehicles";
@@ -50,10 +51,8 @@ export function rightsOf(seat: Seat | null, now: number): SeatRights {
   const seesLocation = allows(access, "viewLocation");
   // Even an arrival tells where the vehicle is, so it takes the rider or the right to know.
   const mayFollow = isRider || (seesLocation && snapshot.engineState !== "running");
-  let refusal: MirrorReason | null = null;
-  if (!isOnline(snapshot.reportedAt, now)) refusal = "offline";
-  else if (snapshot.powerState !== "on") refusal = "powered_off";
-  else if (!isRider) refusal = "not_rider";
+  const online = isOnline(snapshot.reportedAt, now);
+  const refusal = mirrorRefusal({ online, powerState: snapshot.powerState, isRider });
   return {
     refusal,
     isFollowed: mayFollow && refusal !== "offline",

@@ -18,7 +18,7 @@ export interface Viewport {
 }
 
 const DEFAULT_SPAN_M = 250;
-const MARGIN_PX = 44;
+const MARGIN_PX = 76;
 const [NEAREST, FARTHEST] = [0.05, 5000];
 
 export function viewportOf(camera: MapCamera, { width, height }: Size): Viewport {

@@ -10,9 +10,13 @@ Settings come from the environment:
   PORT, MQTT_PORT    for the app (8080) and for units (1883)
   PUBLIC_URL         the address that links in mail and invites name
   TLS_CERT, TLS_KEY  PEM files, for HTTP and MQTT
+  BEHIND_PROXY       true when a proxy ends TLS; off loopback, this or TLS is needed
   DATABASE_URL       PostgreSQL, in place of the embedded store
   REDIS_URL          joins several instances
-  SMTP_URL           sends mail; without it, mail is filed in DATA_DIR`;
+  SMTP_URL           sends mail; without it, mail is filed in DATA_DIR
+  MAIL_FROM          the sender of that mail
+  CALLS_PER_MINUTE   the limit for each account (12000)
+  LOG_LEVEL          debug, info, warn, error or silent (info)`;
 
 async function serve(): Promise<void> {
   const { readSettings } = await import("@svr/server/settings");

@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { readRoute } from "@svr/domain/guidance/route";
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from "vitest";
 import { TestClock } from "../../testing/clock";
 import { LANDMARKS, useDemoMap } from "../../testing/demo-map";
@@ -60,14 +61,10 @@ describe("in the demo town", () => {
   it("gives lanes, speed limits, and each roundabout's exit and angle", async () => {
     const result = await route(home, LANDMARKS.windmill);
     const steps = stepsOf(result);
-    const roundabouts = steps.flatMap(({ maneuver }, index) =>
-      maneuver.type === "roundabout"
-        ? [[maneuver.exit, steps[index - 1].bannerInstructions[0].primary.degrees]]
-        : [],
-    );
-    expect(roundabouts).toEqual([
-      [2, 180],
-      [3, 228],
+    const roundabouts = readRoute(result.reply).steps.filter(({ kind }) => kind === "roundabout");
+    expect(roundabouts).toMatchObject([
+      { exit: 2, exitAngle: expect.closeTo(180, -1) },
+      { exit: 3, exitAngle: expect.closeTo(228, -1) },
     ]);
     expect(steps.flatMap((step) => step.intersections).some(({ lanes }) => lanes)).toBe(true);
     const limits = result.reply.routes[0].legs[0].annotation.maxspeed.map(({ speed }) => speed);

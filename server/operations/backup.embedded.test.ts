@@ -1,0 +1,134 @@
+import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import { SECOND } from "@svr/domain/time";
+import { sql } from "kysely";
+import { expect, onTestFinished, test } from "vitest";
+import { reconnected, reportSource } from "../../testing/operations";
+import { buildProgram } from "../../testing/program";
+import { mirroredTrip } from "../../testing/trips";
+import { until } from "../../testing/until";
+import { testWorld } from "../../testing/vitest";
+import { backUp, restore } from "../store/backup";
+import { embeddedStoreFile } from "../store/sqlite";
+
+const backupOf = ({ dataDir }) => path.join(dataDir, "backups", "copy.sqlite");
+
+test("a backup that another process takes under load restores whole", async () => {
+  const program = await buildProgram();
+  onTestFinished(program.remove);
+  const world = await testWorld();
+  const { unit, run, audit } = await world.pairedVehicle();
+  const cli = (command) => program.run([command, backupOf(world)], { DATA_DIR: world.dataDir });
+  await run("unlock");
+  const reports = reportSource(unit);
+  reports.send(200);
+  await unit.settled();
+  const auditBefore = await audit();
+
+  let backup;
+  void cli("backup").then((result) => (backup = result));
+  while (!backup) {
+    reports.send(5);
+    await unit.settled();
+  }
+  expect(backup).toMatchObject({ status: 0, stderr: "" });
+  await run("lock");
+  unit.close();
+  await world.stop();
+  expect(await cli("restore")).toMatchObject({ status: 0, stderr: "" });
+  await world.resume();
+
+  const missing = await reports.missingFrom(world.db);
+  const kept = reports.sent.length - missing.length;
+  expect(kept).toBeGreaterThanOrEqual(200);
+  expect(missing, "only what came after one instant").toEqual(reports.sent.slice(kept));
+  expect(await audit()).toEqual(auditBefore);
+  expect((await sql`pragma foreign_key_check`.execute(world.db)).rows).toEqual([]);
+}, 120_000);
+
+test("unlock works after restoring a backup from before the unit's last commands", async () => {
+  const world = await testWorld();
+  const { unit, run } = await world.pairedVehicle();
+  await backUp(world.settings, backupOf(world));
+  await run("unlock");
+  await run("lock");
+  await world.clock.jump(SECOND);
+  await world.stop();
+  const keptIn = await restore(world.settings, backupOf(world));
+  expect(existsSync(embeddedStoreFile(keptIn))).toBe(true);
+  await world.resume();
+  await reconnected(unit);
+
+  expect((await run("unlock")).status).toBe("succeeded");
+  expect(unit.executed.map(({ type }) => type)).toEqual(["unlock", "lock", "unlock"]);
+});
+
+test("a backup taken in mid-trip goes on mirroring when it is restored", async () => {
+  const trip = await mirroredTrip();
+  const { world, unit, route } = trip;
+  await backUp(world.settings, backupOf(world));
+  await trip.ride(route.slice(0, 3));
+  const before = trip.lastFrame();
+  await world.stop();
+  await restore(world.settings, backupOf(world));
+  await world.resume();
+  await reconnected(unit);
+
+  expect((await trip.ride(route.slice(3, 6))).at(-1).mirrorStatus).toBe("mirroring");
+  expect(trip.lastFrame().remainingM).toBeLessThan(before.remainingM);
+});
+
+test("restore refuses a running server, junk and a cut-off backup, and changes nothing", async () => {
+  const world = await testWorld();
+  const { settings } = world;
+  const file = backupOf(world);
+  await backUp(settings, file);
+  const later = await world.signUp();
+  await expect(restore(settings, file)).rejects.toThrow("A server is already running");
+
+  await world.stop();
+  const whole = readFileSync(file);
+  for (const content of ["", "not a store", whole.subarray(0, whole.length / 2)]) {
+    writeFileSync(file, content);
+    await expect(restore(settings, file)).rejects.toThrow("is not a whole backup");
+  }
+  await world.resume();
+  expect((await later.get("/me")).status).toBe(200);
+});
+
+test("backup overwrites neither the store nor a file that is not a backup", async () => {
+  const { settings, dataDir } = await testWorld();
+  const notes = path.join(dataDir, "notes.txt");
+  writeFileSync(notes, "keep me");
+  for (const file of [notes, embeddedStoreFile(dataDir)]) {
+    await expect(backUp(settings, file)).rejects.toThrow("is not an earlier backup");
+  }
+  expect(readFileSync(notes, "utf8")).toBe("keep me");
+});
+
+test("a full disk gives 503, acknowledges no report that it lacks, and recovers", async () => {
+  const world = await testWorld({ env: { LOG_LEVEL: "silent" } });
+  const { unit, send, run } = await world.pairedVehicle();
+  const limitPages = (count) => sql.raw(`pragma max_page_count = ${count}`).execute(world.db);
+  // SQLite takes a limit below the file's size as that size. Its pages still have some room.
+  await limitPages(1);
+
+  const answer = await until(async () => {
+    const refusal = await send("ignition_on");
+    return refusal.status !== 409 && refusal;
+  });
+  expect(answer).toMatchObject({ status: 503, body: { detail: "The server's disk is full." } });
+
+  const reports = reportSource(unit);
+  reports.send(400);
+  await until(() => unit.errors.some(({ message }) => message.includes("disk is full")));
+  unit.cutLink();
+  const missing = await reports.missingFrom(world.db);
+  expect(missing.length).toBeGreaterThan(0);
+  expect(unit.link.unsentReports).toBeGreaterThanOrEqual(missing.length);
+
+  await limitPages(1_000_000);
+  await reconnected(unit);
+  expect(await reports.missingFrom(world.db)).toEqual([]);
+  expect((await run("unlock")).status).toBe("succeeded");
+});

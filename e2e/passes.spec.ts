@@ -158,7 +158,7 @@ test.describe("as the clocks go back in Berlin", () => {
     );
     await page.getByTestId("accept-pass").click();
     await expect(page.getByText(/^Starts .*02:30 \(UTC\+2\)$/)).toBeVisible();
-    await page.goto(`${world.url}/settings`);
+    await page.goto(world.url);
     await expect(page.getByTestId("pass")).toContainText("Starts");
   });
 });

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { signOut, useMe } from "api/account";
 import { useVehicle } from "api/vehicles";
 import { confirm } from "components/confirm";
-import { UpcomingPasses } from "components/passes/UpcomingPasses";
 import { PillButton } from "components/PillButton";
 import { QueryView } from "components/QueryView";
 import { Screen } from "components/Screen";
@@ -35,7 +34,6 @@ export function SettingsScreen({ route }: ScreenProps<"Settings">): ReactNode {
         {(user) => (
           <>
             {vehicle?.role === "owner" && <VehicleSettings key={vehicle.id} vehicle={vehicle} />}
-            <UpcomingPasses />
             <Preferences user={user} />
             <FormerVehicles />
           </>

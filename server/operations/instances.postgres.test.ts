@@ -4,6 +4,7 @@ import { apiClient } from "../../testing/client";
 import { startPostgres, startRedis } from "../../testing/daemons";
 import { reportSource } from "../../testing/operations";
 import { lend } from "../../testing/passes";
+import { takeRide } from "../../testing/rides";
 import { until } from "../../testing/until";
 import { testWorld } from "../../testing/vitest";
 import { timeOutOverdue } from "../commands/progress";
@@ -68,6 +69,15 @@ test("a pass revoked on one instance ends commands and events on the other", asy
   await guest.post("/auth/sign-out");
   await until(() => !guestStream.isOpen);
   expect(charges(guestStream)).not.toContain(60);
+});
+
+test("a ride ends once, though both instances look for its end", async () => {
+  const { world, scooter, phone, at } = await twoInstances();
+  await takeRide(world, scooter);
+  await world.clock.jump(5 * SECOND);
+  expect((await phone.read(`${at}/rides`)).items).toMatchObject([
+    { status: "completed", distanceKm: expect.closeTo(2, 1) },
+  ]);
 });
 
 test("a timeout is audited once, though both instances look for it at once", async () => {

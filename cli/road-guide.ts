@@ -1,4 +1,4 @@
-import { readRoute, type OsrmReply } from "@svr/domain/guidance/route";
+import { readRoute } from "@svr/domain/guidance/route";
 import type { Services } from "@svr/server/feature";
 import { readStoredRoute } from "@svr/server/trips/records";
 import type { RoadGuide } from "@svr/simulator/rider/roads";
@@ -23,6 +23,6 @@ export const roadGuideFor = (services: () => Services): RoadGuide => ({
 
   async wayBetween(from, to, headingDeg) {
     const result = await services().maps.route({ from, to, headingDeg, mode: "scooter" });
-    return result.ok ? readRoute(result.reply as OsrmReply).line : null;
+    return result.ok ? readRoute(result.reply).line : null;
   },
 });
